@@ -1,0 +1,40 @@
+export default {
+  onboarding: {
+    roleQuestion: 'How will you use it?',
+    privacy: 'No account. Everything stays on this phone.',
+    continue: 'Continue',
+    getStarted: 'Get started',
+    specialist: {
+      choice: 'I’m a specialist',
+      choiceHint: 'Log my reps, watch my trends',
+      title: 'About you',
+      introduction: 'Your positions choose what Home shows. You can always chart any kind of rep.',
+    },
+    coach: {
+      choice: 'I’m a coach',
+      choiceHint: 'Chart several athletes at once',
+      title: 'Your first athlete',
+      introduction: 'Start with one athlete. Add the rest of your squad on the Athletes tab.',
+    },
+  },
+  home: {
+    title: 'Home',
+    startSession: 'Start session',
+    resumeSession: 'Resume session',
+    switchAthlete: 'Switch athlete',
+    recentSessions: 'Recent sessions',
+    seeAll: 'See all',
+    emptyTitle: 'No sessions yet — start your first',
+    emptyMessage: 'Chart a few reps and your spray chart, averages and trends show up here.',
+    noAthleteTitle: 'Who’s training?',
+    noAthleteMessage: 'Add an athlete to start charting, or unarchive one on the Athletes tab.',
+  },
+  startSession: {
+    charting: 'Charting',
+    location: 'Location',
+    checkIn: 'Check in first',
+    checkInHint: 'Energy and soreness · optional',
+    athleteRequired: 'Choose at least one athlete.',
+    athleteLimit: 'A session takes up to {{max}} athletes.',
+  },
+};

@@ -1,0 +1,65 @@
+export default {
+  summary: {
+    all: 'All',
+    emptyTitle: 'No reps here',
+    emptyMessage: 'Totals and charts show up once a rep is saved.',
+    notes: 'Session notes',
+    notesHint: 'Wind, turf, what you worked on',
+    delete: 'Delete session',
+    deleteTitle: 'Delete this session?',
+    deleteMessage:
+      'This deletes {{reps}} and {{videos}}, with the session’s check-ins and notes. It can’t be undone.',
+  },
+  checkIn: {
+    pre: {
+      title: 'Before the session',
+      promptTitle: 'How did you feel before?',
+      prompt: 'Add your pre-session check-in',
+    },
+    post: {
+      title: 'After the session',
+      promptTitle: 'How did it feel?',
+      prompt: 'Add your post-session check-in',
+    },
+    energy: {
+      title: 'Energy',
+      low: 'Drained',
+      high: 'Fresh',
+    },
+    soreness: {
+      title: 'Soreness',
+      low: 'None',
+      high: 'Very sore',
+    },
+    selfRating: {
+      title: 'How did you do?',
+      low: 'Off day',
+      high: 'My best',
+    },
+    energyValue: 'Energy {{value}}',
+    sorenessValue: 'Soreness {{value}}',
+    selfRatingValue: 'Self-rating {{value}}',
+    ratingsRequired: 'Choose a number for energy and for soreness.',
+    save: 'Save check-in',
+    skip: 'Skip',
+    delete: 'Delete check-in',
+    deleteTitle: 'Delete this check-in?',
+    deleteMessage: 'Its ratings and note will be deleted. The reps stay.',
+  },
+  repDetail: {
+    edit: 'Edit rep',
+    editTitle: 'Edit rep {{seq}}',
+    saveChanges: 'Save changes',
+    reassign: 'Reassign rep',
+    reassignTitle: 'Whose rep is this?',
+    delete: 'Delete rep',
+    noteHint: 'What stood out on this rep?',
+    previous: 'Previous rep',
+    next: 'Next rep',
+  },
+  deleteRep: {
+    title: 'Delete rep {{seq}}?',
+    message: 'This rep ({{summary}}) will be deleted. It can’t be undone.',
+    messageWithVideo: 'This rep ({{summary}}) and its video will be deleted. It can’t be undone.',
+  },
+};

@@ -1,0 +1,65 @@
+export default {
+  summary: {
+    all: 'Todos',
+    emptyTitle: 'No hay reps',
+    emptyMessage: 'Los totales y las gráficas aparecen al guardar una rep.',
+    notes: 'Notas de la sesión',
+    notesHint: 'Viento, cancha, lo que trabajaste',
+    delete: 'Eliminar sesión',
+    deleteTitle: '¿Eliminar esta sesión?',
+    deleteMessage:
+      'Se eliminarán {{reps}} y {{videos}}, con los chequeos y las notas de la sesión. No se puede deshacer.',
+  },
+  checkIn: {
+    pre: {
+      title: 'Antes de la sesión',
+      promptTitle: '¿Cómo te sentías antes?',
+      prompt: 'Agrega tu chequeo inicial',
+    },
+    post: {
+      title: 'Después de la sesión',
+      promptTitle: '¿Cómo te sentiste?',
+      prompt: 'Agrega tu chequeo final',
+    },
+    energy: {
+      title: 'Energía',
+      low: 'Sin energía',
+      high: 'Al cien',
+    },
+    soreness: {
+      title: 'Dolor',
+      low: 'Nada',
+      high: 'Mucho',
+    },
+    selfRating: {
+      title: '¿Cómo te fue?',
+      low: 'Mal día',
+      high: 'Mi mejor día',
+    },
+    energyValue: 'Energía {{value}}',
+    sorenessValue: 'Dolor {{value}}',
+    selfRatingValue: 'Autoevaluación {{value}}',
+    ratingsRequired: 'Elige un número para energía y otro para dolor.',
+    save: 'Guardar chequeo',
+    skip: 'Omitir',
+    delete: 'Eliminar chequeo',
+    deleteTitle: '¿Eliminar este chequeo?',
+    deleteMessage: 'Se eliminarán sus valores y su nota. Las reps se conservan.',
+  },
+  repDetail: {
+    edit: 'Editar rep',
+    editTitle: 'Editar rep {{seq}}',
+    saveChanges: 'Guardar cambios',
+    reassign: 'Reasignar rep',
+    reassignTitle: '¿De quién es esta rep?',
+    delete: 'Eliminar rep',
+    noteHint: '¿Qué notaste en esta rep?',
+    previous: 'Rep anterior',
+    next: 'Rep siguiente',
+  },
+  deleteRep: {
+    title: '¿Eliminar la rep {{seq}}?',
+    message: 'Se eliminará esta rep ({{summary}}). No se puede deshacer.',
+    messageWithVideo: 'Se eliminarán esta rep ({{summary}}) y su video. No se puede deshacer.',
+  },
+};
