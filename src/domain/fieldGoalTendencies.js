@@ -1,0 +1,64 @@
+import { greatest, group } from 'd3-array';
+
+import {
+  computeMakeRate,
+  DISTANCE_BANDS,
+  getDistanceBandId,
+  HASHES,
+  MISS_DIRECTIONS,
+} from './kinds/fieldGoal';
+import { computeSplit, getRecordedValues } from './statistics';
+
+export const MIN_PATTERN_MISS_COUNT = 8;
+const MIN_PATTERN_PERCENTAGE = 75;
+
+const getBandId = (rep) => getDistanceBandId(rep.yardLine);
+
+export function computeRatesByBand(reps) {
+  const repsByBand = group(reps, getBandId);
+  return DISTANCE_BANDS.map(({ id }) => ({
+    bandId: id,
+    ...computeMakeRate(repsByBand.get(id) ?? []),
+  }));
+}
+
+// Returns one cell per band and hash. Kicks without a hash are in no cell.
+export function computeRatesByBandAndHash(reps) {
+  const repsByBandAndHash = group(reps, getBandId, (rep) => rep.hash);
+  return DISTANCE_BANDS.flatMap(({ id }) =>
+    HASHES.map((hash) => {
+      const cellReps = repsByBandAndHash.get(id)?.get(hash) ?? [];
+      return { bandId: id, hash, reps: cellReps, ...computeMakeRate(cellReps) };
+    }),
+  );
+}
+
+function findDominantDirection(misses, hash) {
+  if (misses.length < MIN_PATTERN_MISS_COUNT) return null;
+  const split = computeSplit(getRecordedValues(misses, 'missDir'), MISS_DIRECTIONS);
+  const { value: missDir, count, percentage } = greatest(split, (share) => share.count);
+  return percentage >= MIN_PATTERN_PERCENTAGE
+    ? { hash, missDir, count, missCount: misses.length }
+    : null;
+}
+
+// pattern is the strong pattern that covers the most misses, or null. Its hash is null when it
+// holds over the whole field. Only misses with a direction count.
+export function computeMissTendency(reps) {
+  const misses = reps.filter((rep) => rep.missDir !== null);
+  const patterns = [
+    ...HASHES.map((hash) =>
+      findDominantDirection(
+        misses.filter((rep) => rep.hash === hash),
+        hash,
+      ),
+    ),
+    findDominantDirection(misses, null),
+  ].filter((pattern) => pattern !== null);
+
+  return {
+    missSplit: computeSplit(getRecordedValues(misses, 'missDir'), MISS_DIRECTIONS),
+    pattern: greatest(patterns, (pattern) => pattern.count) ?? null,
+    requiredMissCount: Math.max(0, MIN_PATTERN_MISS_COUNT - misses.length),
+  };
+}

@@ -1,0 +1,8 @@
+import { group, max } from 'd3-array';
+
+// getCellIndex returns null for a rep without a cell. Such reps are left out.
+export function computeHeatMap(reps, getCellIndex) {
+  const repsByCell = group(reps, getCellIndex);
+  repsByCell.delete(null);
+  return { repsByCell, maxCount: max(repsByCell.values(), (cellReps) => cellReps.length) ?? 0 };
+}
