@@ -1,0 +1,74 @@
+import { commitAction } from './commitThunks';
+import { selectDraftClip, selectDraftRep } from './draftSlice';
+import { assignDraft, changeDraft, startNextDraft } from './draftThunks';
+import { selectEntitlement } from './entitlementSlice';
+import { repAdded, repRemoved } from './repPagesSlice';
+import { selectIsDraftInSession } from './repSelectors';
+import { deleteRep } from './repThunks';
+import { selectActiveSessionLog } from './sessionSelectors';
+import { sessionAthleteAdded } from './sessionsSlice';
+import { updateSettings } from './settingsSlice';
+import { writeFailed } from './storageStatusSlice';
+import { createTimestamp } from '../domain/dates';
+import { createRepFromDraft, hasOutcome } from '../domain/draftRep';
+import { isPremiumActive } from '../domain/entitlement';
+import { getRepLimit, isRepLimitReached } from '../domain/repLimit';
+import { getNextSeq, getRepKey, hasRequiredValues } from '../domain/reps';
+
+export const updateDraftRep = (changes) => commitAction(changeDraft(changes));
+
+export const switchAthlete = (athleteId) => (dispatch) => {
+  dispatch(assignDraft(athleteId));
+  return dispatch(updateSettings({ activeAthleteId: athleteId }));
+};
+
+export const addAthleteToActiveSession = (athleteId) => (dispatch, getState) => {
+  const { session } = selectActiveSessionLog(getState());
+  return dispatch(commitAction(sessionAthleteAdded({ sessionId: session.id, athleteId })));
+};
+
+// Resolves to 'saved', 'inProgress', 'missingValues', 'limitReached' or 'writeFailed'.
+export const saveDraftRep =
+  () =>
+  async (dispatch, getState, { clock, createId }) => {
+    const state = getState();
+    const draftRep = selectDraftRep(state);
+    if (selectIsDraftInSession(state)) return 'inProgress';
+    if (!draftRep || !hasRequiredValues(draftRep)) return 'missingValues';
+
+    const { session, reps } = selectActiveSessionLog(state);
+    const nowMs = clock.getNowMs();
+    const isPremium = isPremiumActive(selectEntitlement(state), nowMs);
+    const repLimit = getRepLimit({ isPremium, extensionsUsed: session.extensionsUsed });
+    if (isRepLimitReached(reps.length, repLimit)) return 'limitReached';
+
+    const rep = createRepFromDraft(draftRep, {
+      seq: getNextSeq(reps),
+      createdAt: createTimestamp(nowMs),
+    });
+    const isCommitted = await dispatch(
+      commitAction(repAdded({ rep, clip: selectDraftClip(state), newPageId: createId() })),
+    );
+    // The session can end during the write, which discards the draft.
+    const isDraftCurrent = selectDraftRep(getState())?.id === rep.id;
+    if (!isDraftCurrent) return isCommitted ? 'saved' : 'writeFailed';
+
+    if (!isCommitted) {
+      // The draft still holds the rep and its id, so a retry cannot create a duplicate.
+      dispatch(repRemoved(getRepKey(rep)));
+      dispatch(writeFailed('rep'));
+      return 'writeFailed';
+    }
+
+    await dispatch(commitAction(startNextDraft()));
+    return 'saved';
+  };
+
+// With rotation on, the turn goes back to the athlete of the removed rep.
+export const undoRep = (rep) => (dispatch, getState) => {
+  const { session } = selectActiveSessionLog(getState());
+  if (session.rotatesAthletes && !hasOutcome(selectDraftRep(getState()))) {
+    dispatch(assignDraft(rep.athleteId));
+  }
+  return dispatch(deleteRep(getRepKey(rep)));
+};

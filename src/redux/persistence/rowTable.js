@@ -1,0 +1,75 @@
+import { deserializeRow, getRowKey, serializeRow } from './rowFormat';
+import { splitIntoChunks } from '../../domain/arrays';
+
+const ROWS_PER_CALL = 50;
+
+// Stands for a row whose write or removal is unconfirmed: storage may hold either version.
+const UNCONFIRMED = Symbol('unconfirmed');
+
+// Reads and writes the rows of one collection, and tracks which value storage holds for each.
+export function createRowTable(storage, collection) {
+  const storedValuesById = new Map();
+  const unreadableIds = new Set();
+  const keyPrefix = getRowKey(collection.name, '');
+  const getKey = (rowId) => getRowKey(collection.name, rowId);
+
+  function parseRow(text) {
+    try {
+      const value = deserializeRow(collection.name, text);
+      // Immer does not traverse a frozen object, so the first save does not visit every rep.
+      return collection.isValid(value) ? Object.freeze(value) : null;
+    } catch {
+      return null;
+    }
+  }
+
+  async function readRows(allKeys) {
+    const keys = allKeys.filter((key) => key.startsWith(keyPrefix)).sort();
+    for (const keyChunk of splitIntoChunks(keys, ROWS_PER_CALL)) {
+      for (const [key, text] of await storage.multiGet(keyChunk)) {
+        const rowId = key.slice(keyPrefix.length);
+        const value = parseRow(text);
+        if (value === null) unreadableIds.add(rowId);
+        else storedValuesById.set(rowId, value);
+      }
+    }
+    return { values: [...storedValuesById.values()], unreadableRowCount: unreadableIds.size };
+  }
+
+  function diffSlice(slice) {
+    const changedRows = [];
+    const removedIds = new Set(storedValuesById.keys());
+    for (const value of collection.getRows(slice)) {
+      const rowId = getWritableId(collection.getRowId(value));
+      removedIds.delete(rowId);
+      if (storedValuesById.get(rowId) !== value) changedRows.push({ rowId, value });
+    }
+    return { changedRows, removedIds: [...removedIds] };
+  }
+
+  // An unreadable row is never overwritten. Its replacement, such as new settings or a record
+  // restored from a backup, is stored under the same id with a suffix.
+  function getWritableId(rowId) {
+    return unreadableIds.has(rowId) ? getWritableId(`${rowId}+`) : rowId;
+  }
+
+  async function writeRows(rows) {
+    for (const rowChunk of splitIntoChunks(rows, ROWS_PER_CALL)) {
+      rowChunk.forEach(({ rowId }) => storedValuesById.set(rowId, UNCONFIRMED));
+      await storage.multiSet(
+        rowChunk.map(({ rowId, value }) => [getKey(rowId), serializeRow(value)]),
+      );
+      rowChunk.forEach(({ rowId, value }) => storedValuesById.set(rowId, value));
+    }
+  }
+
+  async function removeRows(rowIds) {
+    for (const idChunk of splitIntoChunks(rowIds, ROWS_PER_CALL)) {
+      idChunk.forEach((rowId) => storedValuesById.set(rowId, UNCONFIRMED));
+      await storage.multiRemove(idChunk.map(getKey));
+      idChunk.forEach((rowId) => storedValuesById.delete(rowId));
+    }
+  }
+
+  return { collection, readRows, diffSlice, writeRows, removeRows };
+}

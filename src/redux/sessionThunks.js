@@ -1,0 +1,74 @@
+import { commitAction } from './commitThunks';
+import { selectDraftRep } from './draftSlice';
+import { reconcileDraft } from './draftThunks';
+import { selectEntitlement } from './entitlementSlice';
+import { commitAndDeleteFiles } from './fileDeletionThunks';
+import { purgeDeletedRecords } from './purgeThunks';
+import { selectActiveSessionLog } from './sessionSelectors';
+import {
+  checkInRemoved,
+  checkInSaved,
+  sessionAdded,
+  sessionDeleted,
+  sessionUpdated,
+} from './sessionsSlice';
+import { updateSettings } from './settingsSlice';
+import { createTimestamp } from '../domain/dates';
+import { isPremiumActive } from '../domain/entitlement';
+import { getRepLimit } from '../domain/repLimit';
+
+// Resolves to the id of the active session. If one is already active, no session is added.
+export const startSession =
+  ({ type, athleteIds, location, chartedSetId = null }) =>
+  async (dispatch, getState, { clock, createId }) => {
+    const activeLog = selectActiveSessionLog(getState());
+    if (activeLog) return activeLog.session.id;
+
+    const nowMs = clock.getNowMs();
+    const isPremium = isPremiumActive(selectEntitlement(getState()), nowMs);
+    const session = {
+      id: createId(),
+      type,
+      athleteIds,
+      location,
+      status: 'active',
+      startedAt: createTimestamp(nowMs),
+      endedAt: null,
+      repLimit: getRepLimit({ isPremium, extensionsUsed: 0 }),
+      extensionsUsed: 0,
+      notes: '',
+      chartedSetId,
+      rotatesAthletes: false,
+    };
+    dispatch(sessionAdded(session));
+    dispatch(reconcileDraft());
+    await dispatch(updateSettings({ activeAthleteId: selectDraftRep(getState()).athleteId }));
+    return session.id;
+  };
+
+export const updateSession = (sessionId, changes) =>
+  commitAction(sessionUpdated({ sessionId, changes }));
+
+// Discards the draft rep and its clip. endedAt defaults to the current time.
+export const endSession =
+  (sessionId, endedAt) =>
+  (dispatch, _getState, { clock }) => {
+    const changes = { status: 'completed', endedAt: endedAt ?? createTimestamp(clock.getNowMs()) };
+    dispatch(sessionUpdated({ sessionId, changes }));
+    dispatch(reconcileDraft());
+    return dispatch(commitAndDeleteFiles());
+  };
+
+export const deleteSession = (sessionId) => (dispatch) => {
+  dispatch(sessionDeleted(sessionId));
+  return dispatch(purgeDeletedRecords());
+};
+
+// Replaces the check-in of the same session, athlete and phase, if there is one.
+export const saveCheckIn =
+  (fields) =>
+  (dispatch, _getState, { createId }) =>
+    dispatch(commitAction(checkInSaved({ id: createId(), ...fields })));
+
+export const deleteCheckIn = ({ id, sessionId }) =>
+  commitAction(checkInRemoved({ sessionId, checkInId: id }));

@@ -1,0 +1,34 @@
+import { saveDraftRep } from './liveSessionThunks';
+import { purgeDeletedRecords } from './purgeThunks';
+import {
+  loadFailed,
+  loadSucceeded,
+  selectFailedWrite,
+  selectLoadStatus,
+} from './storageStatusSlice';
+
+// Reads storage, then resumes the work that a kill interrupted.
+export const loadState =
+  () =>
+  async (dispatch, getState, { rehydrateState }) => {
+    // Fast Refresh runs the effect that dispatches this again.
+    if (selectLoadStatus(getState()) !== 'loading') return;
+
+    const { error, unreadableRowCount } = await rehydrateState();
+    if (error) {
+      dispatch(loadFailed());
+      return;
+    }
+    // The purge reconciles the draft synchronously. Screens do not have to wait for its writes.
+    const purgeResult = dispatch(purgeDeletedRecords());
+    dispatch(loadSucceeded(unreadableRowCount));
+    await purgeResult;
+  };
+
+export const retryFailedWrite = () => async (dispatch, getState) => {
+  if (selectFailedWrite(getState()) === 'rep') {
+    const saveResult = await dispatch(saveDraftRep());
+    if (saveResult === 'writeFailed' || saveResult === 'inProgress') return;
+  }
+  await dispatch(purgeDeletedRecords());
+};

@@ -1,0 +1,8 @@
+// The rejection of a service call. docs/billing-and-ads.md lists the codes.
+export class ServiceError extends Error {
+  constructor(code, message) {
+    super(message);
+    this.name = 'ServiceError';
+    this.code = code;
+  }
+}
