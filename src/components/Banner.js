@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const TONES = {
+  error: { background: 'errorContainer', icon: 'alert-circle-outline', iconColor: 'error' },
+  warning: { background: 'accentContainer', icon: 'alert-outline', iconColor: 'text' },
+  info: { background: 'primaryContainer', icon: 'information-outline', iconColor: 'primary' },
+  success: { background: 'madeContainer', icon: 'check-circle-outline', iconColor: 'made' },
+};
+
+// actions is [{ label, onPress }].
+export function Banner({ message, tone = 'error', actions = [], style }) {
+  const { background, icon, iconColor } = TONES[tone];
+  useAnnouncement(message);
+
+  return (
+    <Card background={background} style={[styles.banner, style]}>
+      <View style={styles.messageRow}>
+        <Icon name={icon} color={iconColor} size={22} />
+        <Text role="alert" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Button key={label} variant="text" isSmall label={label} onPress={onPress} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: 0, padding: 12 },
+  messageRow: { flexDirection: 'row', gap: 10 },
+  message: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginBottom: -10,
+  },
+});

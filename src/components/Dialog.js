@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal, Portal, useTheme } from 'react-native-paper';
+
+import { Button } from './Button';
+import { Text } from './Text';
+import { SHEET_RADIUS } from '../theme/metrics';
+
+// Built on Paper's Modal, because Paper's Dialog cannot translate the label of its scrim.
+export function DialogWindow({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+  onDismiss = onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={t('common.dismiss')}
+          contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+        >
+          <Text role="heading" variant="title" isCompact style={styles.title}>
+            {title}
+          </Text>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <Button
+              variant="text"
+              isSmall
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+            />
+            {onConfirm && (
+              <Button
+                variant={isDestructive ? 'destructive' : 'tonal'}
+                isSmall
+                label={confirmLabel}
+                onPress={onConfirm}
+                style={styles.confirmButton}
+              />
+            )}
+          </View>
+        </Modal>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+// A dialog is open while it is mounted. Without onConfirm it has only the cancel button.
+export function Dialog(windowProps) {
+  return (
+    <Portal>
+      <DialogWindow {...windowProps} />
+    </Portal>
+  );
+}
+
+// For a dialog with a text field. A Portal passes props on one render late, which moves the caret,
+// so the component that holds the text has to be inside it and render a DialogWindow.
+export function withPortal(Component) {
+  return function PortalWrapper(props) {
+    return (
+      <Portal>
+        <Component {...props} />
+      </Portal>
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: { maxHeight: '92%', marginHorizontal: 24, borderRadius: SHEET_RADIUS },
+  title: { paddingHorizontal: 24, paddingTop: 24, paddingBottom: 8 },
+  content: { gap: 12, paddingHorizontal: 24 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: 16,
+  },
+  confirmButton: { paddingHorizontal: 16 },
+});

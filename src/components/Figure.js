@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { joinTexts } from './formatter';
+import { Text } from './Text';
+
+export function ValueText({
+  text,
+  unit,
+  variant = 'statistic',
+  color = 'text',
+  unitColor = 'textSecondary',
+  ...textProps
+}) {
+  return (
+    <Text variant={variant} color={color} numberOfLines={1} isCompact {...textProps}>
+      {text}
+      {Boolean(unit) && (
+        <Text
+          variant={variant === 'stopwatch' ? 'heading' : 'secondaryStrong'}
+          color={unitColor}
+          isCompact
+          style={styles.unit}
+        >{` ${unit}`}</Text>
+      )}
+    </Text>
+  );
+}
+
+export function describeFigure({ label, text, unit }) {
+  return `${label}: ${joinTexts([text, unit], ' ')}`;
+}
+
+// figures is [{ label, text, unit }].
+export function FigureRow({ figures, isOnAppBar = false }) {
+  const color = isOnAppBar ? 'onAppBar' : 'text';
+  const secondaryColor = isOnAppBar ? 'onAppBarSecondary' : 'textSecondary';
+
+  return (
+    <View style={styles.row}>
+      {figures.map((figure) => (
+        <View
+          key={figure.label}
+          accessible
+          role="group"
+          aria-label={describeFigure(figure)}
+          style={[styles.figure, figures.length === 4 && styles.halfWidthFigure]}
+        >
+          <ValueText
+            text={figure.text}
+            unit={figure.unit}
+            color={color}
+            unitColor={secondaryColor}
+          />
+          <View style={styles.labelRow}>
+            <Text variant="secondary" color={secondaryColor} isCompact style={styles.label}>
+              {figure.label}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A nested Text with a smaller line height would clip the value on Android.
+  unit: { lineHeight: undefined },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+  figure: { flexGrow: 1, minWidth: '26%', paddingRight: 8 },
+  halfWidthFigure: { minWidth: '50%' },
+  // The label wraps inside the column and does not add to its width.
+  labelRow: { flexDirection: 'row' },
+  label: { flexGrow: 1, width: 0 },
+});

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextInput, useTheme } from 'react-native-paper';
+
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { isTextTooLong, MAX_NOTE_LENGTH } from '../domain/text';
+import { CARD_RADIUS } from '../theme/metrics';
+
+// No field sets maxLength, which would silently cut pasted text. Callers pass errorMessage instead.
+export function TextField({ label, value, hint, errorMessage, counter, style, ...textInputProps }) {
+  const { colors } = useTheme();
+  const message = errorMessage || hint;
+  useAnnouncement(errorMessage);
+
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        value={value}
+        error={Boolean(errorMessage)}
+        placeholderTextColor={colors.textSecondary}
+        outlineStyle={styles.outline}
+        style={[{ backgroundColor: colors.surface }, style]}
+        {...textInputProps}
+      />
+      {Boolean(message || counter) && (
+        <View style={styles.messageRow}>
+          <Text
+            role={errorMessage ? 'alert' : undefined}
+            variant="secondary"
+            color={errorMessage ? 'error' : 'textSecondary'}
+            style={styles.message}
+          >
+            {message}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {counter}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function NoteField({ value, ...textFieldProps }) {
+  const { t } = useTranslation();
+
+  return (
+    <TextField
+      label={t('common.note')}
+      value={value}
+      multiline
+      counter={`${value.trim().length}/${MAX_NOTE_LENGTH}`}
+      errorMessage={
+        isTextTooLong(value, MAX_NOTE_LENGTH) &&
+        t('inputErrors.textLength', { maxLength: MAX_NOTE_LENGTH })
+      }
+      contentStyle={styles.noteInput}
+      {...textFieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  outline: { borderRadius: CARD_RADIUS },
+  messageRow: { flexDirection: 'row', gap: 8 },
+  message: { flex: 1 },
+  noteInput: { minHeight: 104, maxHeight: 160, paddingTop: 12, paddingBottom: 12 },
+});

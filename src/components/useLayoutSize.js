@@ -1,0 +1,13 @@
+import { useState } from 'react';
+
+// Returns the size of a view and its onLayout handler. initialSize applies until the first layout,
+// and a hidden view, which measures 0, keeps its last size.
+export function useLayoutSize(initialSize) {
+  const [size, setSize] = useState(initialSize);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  return [size, handleLayout];
+}
