@@ -1,0 +1,100 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useTheme } from 'react-native-paper';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+
+import { FieldBackground } from '../../components/charts/FieldBackground';
+import { createKickPath, END_ZONE_HEIGHT } from '../../components/charts/fieldGeometry';
+import { FootballShape } from '../../components/charts/Football';
+import { KickMarker } from '../../components/charts/KickMarker';
+import { useFieldGeometry } from '../../components/charts/useFieldGeometry';
+import { computeMakeRate, MAX_YARD_LINE } from '../../domain/kinds/fieldGoal';
+import { computeSprayMarkers } from '../../domain/sprayMarkers';
+
+// In points. Markers may overlap a little here, so that kicks five yards apart stay separate.
+const MIN_MARKER_SPACING = 14;
+
+const BALL_CLEARANCE = 32;
+
+// Moves a marker that the ball would hide to the side of the ball.
+function getMarkerOffsetX(marker, rep, { pointsPerYard }) {
+  const distance = Math.abs(marker.yardLine - rep.yardLine) * pointsPerYard;
+  if (marker.hash !== rep.hash || distance >= MIN_MARKER_SPACING) return 0;
+  return marker.hash === 'L' ? -BALL_CLEARANCE : BALL_CLEARANCE;
+}
+
+function BallPosition({ rep, geometry }) {
+  const { colors } = useTheme();
+  const x = geometry.getHashX(rep.hash ?? 'M');
+  const y = geometry.getY(rep.yardLine);
+  const result = rep.made === false ? rep.missDir : 'MADE';
+
+  return (
+    <>
+      <Line x2={geometry.width} y1={y} y2={y} stroke={colors.accent} strokeWidth={1.5} />
+      <Path
+        d={createKickPath(geometry, { x, y, result })}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={2.2}
+        strokeLinecap="round"
+        strokeDasharray="1.5 6"
+      />
+      <Circle cx={x} cy={y} r={22} fill={colors.accent} fillOpacity={0.35} />
+      <FootballShape x={x} y={y} />
+    </>
+  );
+}
+
+// Fills its parent. A tap or drag places the ball; a screen reader uses the controls below it.
+export function FieldPositionPicker({ rep, sessionReps, onChange }) {
+  const { t } = useTranslation();
+  const [geometry, handleLayout] = useFieldGeometry({
+    maxYardLine: MAX_YARD_LINE,
+    initialHeight: 258,
+  });
+  const markers = useMemo(
+    () => computeSprayMarkers(sessionReps, MIN_MARKER_SPACING / geometry.pointsPerYard),
+    [sessionReps, geometry],
+  );
+
+  function moveBall(point) {
+    if (point.y < END_ZONE_HEIGHT) return;
+    const { yardLine, hash } = geometry.getPositionAt(point);
+    if (yardLine !== rep.yardLine || hash !== rep.hash) onChange({ yardLine, hash });
+  }
+
+  const gesture = Gesture.Pan()
+    .withTestId('fieldPosition')
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(moveBall)
+    .onUpdate(moveBall);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('fieldGoal.fieldLabel', computeMakeRate(sessionReps))}
+        onLayout={handleLayout}
+        style={StyleSheet.absoluteFill}
+      >
+        <Svg width={geometry.width} height={geometry.height} style={StyleSheet.absoluteFill}>
+          <FieldBackground geometry={geometry} />
+          {markers.map((marker) => (
+            <KickMarker
+              key={marker.id}
+              marker={marker}
+              geometry={geometry}
+              offsetX={getMarkerOffsetX(marker, rep, geometry)}
+            />
+          ))}
+          <BallPosition rep={rep} geometry={geometry} />
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { HangtimeScatter } from './HangtimeScatter';
+import { Card } from '../../components';
+import { PlacementCard } from '../distanceKick/PlacementCard';
+
+export function KickoffCharts({ reps, onPressReps }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <PlacementCard reps={reps} onPressReps={onPressReps} />
+      <Card title={t('analytics.scatter')}>
+        <HangtimeScatter reps={reps} onPressReps={onPressReps} />
+      </Card>
+    </>
+  );
+}
