@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { SessionAthletesSheet } from './SessionAthletesSheet';
+import { AppBar, AppBarAction, Chip, ChipRow, joinTexts, useIsPremium } from '../../components';
+import { getRepLimit } from '../../domain/repLimit';
+import { getNextSeq } from '../../domain/reps';
+import { switchAthlete } from '../../redux/liveSessionThunks';
+import { selectUnarchivedSessionAthletes } from '../../redux/sessionSelectors';
+
+export function LiveSessionAppBar({ session, reps, athleteId, onEnd }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const athletes = useSelector((state) => selectUnarchivedSessionAthletes(state, session.id));
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const repLimit = getRepLimit({
+    isPremium: useIsPremium(),
+    extensionsUsed: session.extensionsUsed,
+  });
+  const subtitle =
+    repLimit === null
+      ? joinTexts([t(`sessionNames.${session.type}`), session.location])
+      : t('live.freeRepCount', { repCount: reps.length, repLimit });
+
+  return (
+    <AppBar
+      title={t('common.repNumber', { seq: getNextSeq(reps) })}
+      subtitle={subtitle}
+      backType="minimize"
+      actions={
+        <>
+          <AppBarAction
+            icon="format-list-bulleted"
+            label={t('live.showReps')}
+            onPress={() => navigation.navigate('SessionSummary', { sessionId: session.id })}
+          />
+          <Chip variant="appBar" label={t('live.end')} onPress={onEnd} style={styles.endChip} />
+        </>
+      }
+    >
+      <View style={styles.switcher}>
+        <ChipRow selectedIndex={athletes.findIndex(({ id }) => id === athleteId)}>
+          {athletes.map((athlete) => (
+            <Chip
+              key={athlete.id}
+              variant="appBar"
+              role="radio"
+              athlete={athlete}
+              label={athlete.name}
+              isSelected={athlete.id === athleteId}
+              onPress={() => dispatch(switchAthlete(athlete.id))}
+            />
+          ))}
+        </ChipRow>
+        <AppBarAction
+          icon={session.rotatesAthletes ? 'account-sync' : 'account-plus-outline'}
+          color={session.rotatesAthletes ? 'accent' : 'onAppBar'}
+          label={t('live.sessionAthletes')}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </View>
+      <SessionAthletesSheet
+        isVisible={isSheetVisible}
+        session={session}
+        onDismiss={() => setIsSheetVisible(false)}
+      />
+    </AppBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  endChip: { marginRight: 8 },
+  switcher: { flexDirection: 'row', paddingRight: 4 },
+});

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { range } from 'd3-array';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { useRewardedAd } from './useRewardedAd';
+import {
+  Banner,
+  Button,
+  Sheet,
+  SheetContent,
+  SheetFooter,
+  Text,
+  useIsPremium,
+  ValueText,
+} from '../../components';
+import {
+  FREE_REP_LIMIT,
+  getRepLimit,
+  isRepLimitReached,
+  MAX_EXTENSION_COUNT,
+  REPS_PER_EXTENSION,
+} from '../../domain/repLimit';
+
+function LimitMeter({ repCount, repLimit }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <View>
+      <ValueText
+        variant="stopwatch"
+        text={repCount}
+        unit={`/ ${t('counts.reps', { count: repLimit })}`}
+        align="center"
+      />
+      <View style={styles.meter}>
+        {range(FREE_REP_LIMIT).map((segmentIndex) => (
+          <View key={segmentIndex} style={[styles.segment, { backgroundColor: colors.primary }]} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function RepLimitOptions({ session, repCount: currentRepCount, onEnd }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { adStatus, watchAd } = useRewardedAd(session.id);
+  // The waiting rep is saved while the sheet closes, which must not change its text.
+  const [repCount] = useState(currentRepCount);
+  const { extensionsUsed } = session;
+
+  // After a lapse the session can already hold more reps than ads could ever allow.
+  const canExtend =
+    repCount < getRepLimit({ isPremium: false, extensionsUsed: MAX_EXTENSION_COUNT });
+  const extensionText = canExtend
+    ? t('limit.extensionsLeft', { count: MAX_EXTENSION_COUNT - extensionsUsed })
+    : t('limit.noExtensions');
+  const isLoading = adStatus === 'loading';
+
+  return (
+    <>
+      <SheetContent>
+        <LimitMeter
+          repCount={repCount}
+          repLimit={getRepLimit({ isPremium: false, extensionsUsed })}
+        />
+        <Text role="heading" variant="title" align="center">
+          {t('limit.title')}
+        </Text>
+        <Text
+          color="textSecondary"
+          align="center"
+        >{`${t('limit.message', { repCount })} ${extensionText}`}</Text>
+      </SheetContent>
+      <SheetFooter>
+        {adStatus === 'unavailable' && <Banner message={t('limit.adUnavailable')} />}
+        {adStatus === 'closed' && <Banner tone="info" message={t('limit.adClosed')} />}
+        {canExtend && (
+          <Button
+            icon="play-circle-outline"
+            label={
+              isLoading
+                ? t('limit.loadingAd')
+                : t('limit.watchAd', { repCount: REPS_PER_EXTENSION })
+            }
+            isLoading={isLoading}
+            onPress={watchAd}
+          />
+        )}
+        <Button
+          variant={canExtend ? 'tonal' : 'accent'}
+          icon="star-four-points"
+          label={t('plan.goPremium')}
+          disabled={isLoading}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+        <Button
+          variant="text"
+          isSmall
+          label={t('endSession.confirm')}
+          disabled={isLoading}
+          onPress={onEnd}
+        />
+      </SheetFooter>
+    </>
+  );
+}
+
+// Calls onLimitLifted when a reward or a purchase makes room for the waiting rep.
+export function RepLimitSheet({ isVisible, session, repCount, onLimitLifted, onEnd, onDismiss }) {
+  const repLimit = getRepLimit({
+    isPremium: useIsPremium(),
+    extensionsUsed: session.extensionsUsed,
+  });
+  const isLimitLifted = isVisible && !isRepLimitReached(repCount, repLimit);
+  const notifyLimitLifted = useEffectEvent(onLimitLifted);
+
+  useEffect(() => {
+    if (isLimitLifted) notifyLimitLifted();
+  }, [isLimitLifted]);
+
+  return (
+    <Sheet isVisible={isVisible} onDismiss={onDismiss}>
+      <RepLimitOptions session={session} repCount={repCount} onEnd={onEnd} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flexDirection: 'row', gap: 3, marginTop: 4 },
+  segment: { flex: 1, height: 8, borderRadius: 3 },
+});
