@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import {
+  AppBar,
+  Chip,
+  ChipRow,
+  Dialog,
+  joinTexts,
+  OverflowMenu,
+  useFormatter,
+} from '../../components';
+import { getDurationMinutes } from '../../domain/sessions';
+import { deleteSession } from '../../redux/sessionThunks';
+import { getDeletionCounts } from '../shared/deletionText';
+
+export function SummaryAppBar({ log: { session, reps }, athletes, athleteId, onAthleteChange }) {
+  const { t, formatDay } = useFormatter();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [isDeleteRequested, setIsDeleteRequested] = useState(false);
+  const duration =
+    session.status === 'active'
+      ? t('common.inProgress')
+      : t('counts.minutes', { count: getDurationMinutes(session) });
+
+  function confirmDelete() {
+    setIsDeleteRequested(false);
+    if (session.status === 'active') navigation.popToTop();
+    else navigation.goBack();
+    dispatch(deleteSession(session.id));
+  }
+
+  return (
+    <AppBar
+      title={t(`sessionNames.${session.type}`)}
+      subtitle={joinTexts([formatDay(session.startedAt), duration, session.location])}
+      backType="back"
+      actions={
+        <OverflowMenu
+          items={[
+            {
+              icon: 'delete-outline',
+              label: t('summary.delete'),
+              isDestructive: true,
+              onPress: () => setIsDeleteRequested(true),
+            },
+          ]}
+        />
+      }
+    >
+      {athletes.length > 1 && (
+        <ChipRow selectedIndex={athletes.findIndex(({ id }) => id === athleteId) + 1}>
+          <Chip
+            variant="appBar"
+            role="radio"
+            label={t('summary.all')}
+            isSelected={athleteId === null}
+            onPress={() => onAthleteChange(null)}
+          />
+          {athletes.map((athlete) => (
+            <Chip
+              key={athlete.id}
+              variant="appBar"
+              role="radio"
+              athlete={athlete}
+              label={athlete.name}
+              isSelected={athlete.id === athleteId}
+              onPress={() => onAthleteChange(athlete.id)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {isDeleteRequested && (
+        <Dialog
+          title={t('summary.deleteTitle')}
+          message={t('summary.deleteMessage', getDeletionCounts(reps, t))}
+          confirmLabel={t('common.delete')}
+          isDestructive
+          onConfirm={confirmDelete}
+          onCancel={() => setIsDeleteRequested(false)}
+        />
+      )}
+    </AppBar>
+  );
+}
