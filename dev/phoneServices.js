@@ -1,0 +1,5 @@
+import { deviceServices } from '../src/services';
+
+export function createPlatformServices() {
+  return deviceServices;
+}
