@@ -1,0 +1,28 @@
+import { createDevSettings } from '../../dev/devSettings';
+import { createFakeServices } from '../../dev/fakeServices';
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { writeRecords } from '../../src/redux/persistence';
+import { createId } from '../../src/services/createId';
+
+// records are written to storage first. devSettings are initial values of dev/devSettings.js, and
+// services replace single stand-ins. A Premium entitlement in records also exists in the fake store.
+export async function createTestEnvironment({
+  records,
+  storage = createMemoryStorage(),
+  devSettings: settingValues,
+  services: serviceOverrides,
+} = {}) {
+  if (records) await writeRecords(storage, records);
+
+  const devSettings = createDevSettings({
+    subscription: records?.entitlement?.premium ? 'active' : 'none',
+    ...settingValues,
+  });
+  const services = {
+    createId,
+    haptics: { playImpact: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
+    ...createFakeServices(devSettings, storage),
+    ...serviceOverrides,
+  };
+  return { services, devSettings, storage };
+}
