@@ -1,8 +1,10 @@
+import { documentPicker } from './filePicker';
+import { sharing, viewCapture } from './sharing';
 import { storage } from './storage';
 import { createId } from '../../src/services/createId';
 
 const haptics = { playImpact() {}, playSuccess() {}, playWarning() {} };
 
 export function createPlatformServices() {
-  return { createId, haptics, storage };
+  return { createId, documentPicker, haptics, sharing, storage, viewCapture };
 }

@@ -36,3 +36,4 @@ export { useLayoutSize } from './useLayoutSize';
 export { Stopwatch } from './Stopwatch/Stopwatch';
 export { SessionTypeIcon } from './SessionTypeIcon';
 export { Stepper, StepperValue } from './Stepper';
+export { useShareAction } from './useShareAction';

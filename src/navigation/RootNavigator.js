@@ -17,8 +17,10 @@ import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { RepDetailScreen } from '../screens/RepDetailScreen';
 import { RepEditScreen } from '../screens/RepEditScreen';
+import { RestoreBackupScreen } from '../screens/RestoreBackupScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShareCardScreen } from '../screens/ShareCardScreen';
 
 const Stack = createStackNavigator();
 
@@ -69,11 +71,13 @@ export function RootNavigator() {
               <Stack.Screen name="RepEdit" component={RepEditScreen} />
               <Stack.Screen name="AthleteForm" component={AthleteFormScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
+              <Stack.Screen name="ShareCard" component={ShareCardScreen} />
             </Stack.Group>
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
+        <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

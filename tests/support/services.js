@@ -21,6 +21,9 @@ export async function createTestEnvironment({
   const services = {
     createId,
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
+    documentPicker: { pickDocument: jest.fn().mockResolvedValue(null) },
+    sharing: { shareFile: jest.fn().mockResolvedValue(), shareText: jest.fn().mockResolvedValue() },
+    viewCapture: { captureView: jest.fn().mockResolvedValue('file:///cache/card.png') },
     ...createFakeServices(devSettings, storage),
     ...serviceOverrides,
   };

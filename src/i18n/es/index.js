@@ -1,4 +1,5 @@
 import athletes from './athletes';
+import backup from './backup';
 import common from './common';
 import football from './football';
 import history from './history';
@@ -7,9 +8,11 @@ import premium from './premium';
 import review from './review';
 import session from './session';
 import settings from './settings';
+import sharing from './sharing';
 
 export default {
   ...athletes,
+  ...backup,
   ...common,
   ...football,
   ...history,
@@ -18,4 +21,5 @@ export default {
   ...review,
   ...session,
   ...settings,
+  ...sharing,
 };

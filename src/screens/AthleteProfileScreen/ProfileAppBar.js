@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppBar, AppBarAction, joinTexts, OverflowMenu, useSnackbar } from '../../components';
 import { selectActiveAthlete } from '../../redux/athleteSelectors';
 import { deleteAthlete, updateAthlete } from '../../redux/athleteThunks';
+import { selectPersonalBests } from '../../redux/personalBestSelectors';
 import { updateSettings } from '../../redux/settingsSlice';
 import { formatPositions } from '../shared/athleteOptions';
 import { DeleteAthleteDialog } from '../shared/DeleteAthleteDialog';
@@ -16,6 +17,7 @@ export function ProfileAppBar({ athlete }) {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const isActive = useSelector(selectActiveAthlete) === athlete;
+  const hasBests = useSelector((state) => selectPersonalBests(state, athlete.id).length > 0);
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
   const { id: athleteId, name, jersey, archived } = athlete;
 
@@ -67,6 +69,13 @@ export function ProfileAppBar({ athlete }) {
       backType="back"
       actions={
         <>
+          {hasBests && (
+            <AppBarAction
+              icon="share-variant-outline"
+              label={t('share.title')}
+              onPress={() => navigation.navigate('ShareCard', { athleteId })}
+            />
+          )}
           <AppBarAction
             icon="pencil-outline"
             label={t('athleteForm.editTitle')}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -17,18 +17,30 @@ import {
   SegmentedControl,
 } from '../../components';
 import { selectIsCoachMode } from '../../redux/athleteSelectors';
+import { selectHistory } from '../../redux/historySelectors';
 import { selectSessionLogs } from '../../redux/sessionSelectors';
+import { useSpreadsheetExport } from '../shared/useSpreadsheetExport';
 
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const hasSessions = useSelector((state) => selectSessionLogs(state).length > 0);
   const isCoachMode = useSelector(selectIsCoachMode);
-  const { filter, selection, changeSelection, clearSelection } = useHistoryFilter();
+  const { filter: selectedFilter, selection, changeSelection, clearSelection } = useHistoryFilter();
   const [selectedView, setSelectedView] = useState('sessions');
   const [isSearching, setIsSearching] = useState(false);
 
   const views = isCoachMode ? ['sessions', 'analytics', 'squad'] : ['sessions', 'analytics'];
   const view = views.includes(selectedView) ? selectedView : 'sessions';
+  const isSquadView = view === 'squad';
+
+  // The squad comparison always covers every athlete.
+  const filter = useMemo(
+    () => (isSquadView ? { ...selectedFilter, athleteId: null } : selectedFilter),
+    [isSquadView, selectedFilter],
+  );
+  const [exportSpreadsheet, isExporting] = useSpreadsheetExport(
+    (state) => selectHistory(state, filter).logs,
+  );
 
   function toggleSearch() {
     setIsSearching(!isSearching);
@@ -72,18 +84,28 @@ export function HistoryScreen({ navigation }) {
       <AppBar
         title={t('history.title')}
         actions={
-          <AppBarAction
-            icon={isSearching ? 'magnify-close' : 'magnify'}
-            label={isSearching ? t('history.closeSearch') : t('history.search')}
-            onPress={toggleSearch}
-          />
+          hasSessions && (
+            <>
+              <AppBarAction
+                icon={isSearching ? 'magnify-close' : 'magnify'}
+                label={isSearching ? t('history.closeSearch') : t('history.search')}
+                onPress={toggleSearch}
+              />
+              <AppBarAction
+                icon="share-variant-outline"
+                label={t('spreadsheet.export')}
+                disabled={isExporting}
+                onPress={exportSpreadsheet}
+              />
+            </>
+          )
         }
       >
         {isSearching && <SearchField onSelectionChange={changeSelection} />}
         <FilterChips
           filter={filter}
           selection={selection}
-          hasAthleteChip={view !== 'squad'}
+          hasAthleteChip={!isSquadView}
           onChange={changeSelection}
         />
       </AppBar>
@@ -104,7 +126,7 @@ export function HistoryScreen({ navigation }) {
               onSelectAthlete={(athleteId) => changeSelection({ athleteId })}
             />
           )}
-          {view === 'squad' && <SquadView filter={filter} emptyState={emptyState} />}
+          {isSquadView && <SquadView filter={filter} emptyState={emptyState} />}
         </ScreenContent>
       )}
     </Screen>

@@ -17,7 +17,7 @@ import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
 
 const ROLE_ICONS = { specialist: 'football', coach: 'whistle-outline' };
 
-export function RoleStep({ role, onRoleChange, onContinue }) {
+export function RoleStep({ role, onRoleChange, onContinue, onRestore }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -48,6 +48,13 @@ export function RoleStep({ role, onRoleChange, onContinue }) {
               onPress={() => onRoleChange(option)}
             />
           ))}
+          <Button
+            variant="text"
+            isSmall
+            icon="tray-arrow-down"
+            label={t('restore.title')}
+            onPress={onRestore}
+          />
         </View>
       </ScrollView>
       <View style={[contentStyle, styles.footer]}>
@@ -66,7 +73,7 @@ export function RoleStep({ role, onRoleChange, onContinue }) {
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   titles: { paddingHorizontal: SCREEN_PADDING, paddingTop: 16, paddingBottom: 8 },
-  illustration: { flexGrow: 1, minHeight: 140, maxHeight: 300 },
+  illustration: { flexGrow: 1, minHeight: 120, maxHeight: 320 },
   roles: { gap: CARD_GAP, padding: SCREEN_PADDING, paddingBottom: 4 },
   footer: { gap: CARD_GAP, paddingTop: 8 },
   privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },

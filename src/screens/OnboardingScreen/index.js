@@ -16,7 +16,7 @@ import { completeOnboarding } from '../../redux/athleteThunks';
 import { AthleteFields } from '../shared/AthleteFields';
 import { useAthleteForm } from '../shared/useAthleteForm';
 
-export function OnboardingScreen() {
+export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [role, setRole] = useState('specialist');
@@ -33,7 +33,12 @@ export function OnboardingScreen() {
 
   if (!isRoleConfirmed)
     return (
-      <RoleStep role={role} onRoleChange={setRole} onContinue={() => setIsRoleConfirmed(true)} />
+      <RoleStep
+        role={role}
+        onRoleChange={setRole}
+        onRestore={() => navigation.navigate('RestoreBackup')}
+        onContinue={() => setIsRoleConfirmed(true)}
+      />
     );
 
   return (

@@ -14,16 +14,41 @@ import {
 import { getDurationMinutes } from '../../domain/sessions';
 import { deleteSession } from '../../redux/sessionThunks';
 import { getDeletionCounts } from '../shared/deletionText';
+import { useSpreadsheetExport } from '../shared/useSpreadsheetExport';
 
-export function SummaryAppBar({ log: { session, reps }, athletes, athleteId, onAthleteChange }) {
+export function SummaryAppBar({
+  log: { session, reps },
+  visibleReps,
+  athletes,
+  athleteId,
+  onAthleteChange,
+}) {
   const { t, formatDay } = useFormatter();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
+  const [exportSpreadsheet] = useSpreadsheetExport(() => [{ session, reps: visibleReps }]);
   const duration =
     session.status === 'active'
       ? t('common.inProgress')
       : t('counts.minutes', { count: getDurationMinutes(session) });
+
+  const shareItems = [
+    {
+      icon: 'image-outline',
+      label: t('share.title'),
+      onPress: () => navigation.navigate('ShareCard', { sessionId: session.id, athleteId }),
+    },
+    { icon: 'table-arrow-right', label: t('spreadsheet.export'), onPress: exportSpreadsheet },
+  ];
+  const menuItems = [
+    {
+      icon: 'delete-outline',
+      label: t('summary.delete'),
+      isDestructive: true,
+      onPress: () => setIsDeleteRequested(true),
+    },
+  ];
 
   function confirmDelete() {
     setIsDeleteRequested(false);
@@ -38,16 +63,12 @@ export function SummaryAppBar({ log: { session, reps }, athletes, athleteId, onA
       subtitle={joinTexts([formatDay(session.startedAt), duration, session.location])}
       backType="back"
       actions={
-        <OverflowMenu
-          items={[
-            {
-              icon: 'delete-outline',
-              label: t('summary.delete'),
-              isDestructive: true,
-              onPress: () => setIsDeleteRequested(true),
-            },
-          ]}
-        />
+        <>
+          {visibleReps.length > 0 && (
+            <OverflowMenu icon="share-variant-outline" label={t('share.menu')} items={shareItems} />
+          )}
+          <OverflowMenu items={menuItems} />
+        </>
       }
     >
       {athletes.length > 1 && (

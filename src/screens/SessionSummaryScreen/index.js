@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AthleteTotals } from './AthleteTotals';
-import { CategoryCards } from './CategoryCards';
 import { CheckInsCard } from './CheckInsCard';
 import { NewBestsCard } from './NewBestsCard';
 import { SetScoreCard } from './SetScoreCard';
@@ -22,9 +20,12 @@ import { selectAthletesById } from '../../redux/athleteSelectors';
 import { selectSessionAthletes, selectSessionLog } from '../../redux/sessionSelectors';
 import { updateSession } from '../../redux/sessionThunks';
 import { CARD_GAP } from '../../theme/metrics';
+import { AthleteTotals } from '../shared/AthleteTotals';
+import { CategoryCards } from '../shared/CategoryCards';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { NoteCard } from '../shared/NoteCard';
 import { RepRow } from '../shared/RepRow';
+import { useRepPicker } from '../shared/usePickerSheet';
 
 function SessionSummary({ log, navigation }) {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ function SessionSummary({ log, navigation }) {
   const contentStyle = useContentStyle();
   const athletesById = useSelector(selectAthletesById);
   const sessionAthletes = useSelector((state) => selectSessionAthletes(state, session.id));
+  const [openReps, repPickerSheet] = useRepPicker();
   // null shows all athletes.
   const [athleteId, setAthleteId] = useState(null);
 
@@ -62,6 +64,7 @@ function SessionSummary({ log, navigation }) {
         />
       )}
       <CategoryCards
+        onPressReps={openReps}
         reps={reps}
         isCombined={isCombined}
         showsTitles={session.type === 'mixed' || session.type === 'snap'}
@@ -108,6 +111,7 @@ function SessionSummary({ log, navigation }) {
     <Screen>
       <SummaryAppBar
         log={log}
+        visibleReps={reps}
         athletes={sessionAthletes}
         athleteId={athleteId}
         onAthleteChange={setAthleteId}
@@ -120,6 +124,7 @@ function SessionSummary({ log, navigation }) {
         windowSize={7}
         contentContainerStyle={contentStyle}
       />
+      {repPickerSheet}
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { BackupRow } from './BackupRow';
 import { ChoiceSettingRow } from './ChoiceSettingRow';
+import { SpreadsheetRow } from './SpreadsheetRow';
 import { AppBar, ListCard, ListRow, Screen, ScreenContent, SectionLabel } from '../../components';
 import { FIELD_MARKINGS } from '../../domain/fieldMarkings';
 import { FREE_REP_LIMIT, MAX_EXTENSION_COUNT, REPS_PER_EXTENSION } from '../../domain/repLimit';
@@ -47,6 +49,16 @@ export function SettingsScreen({ navigation }) {
             trailingIcon="open-in-new"
             onPress={manageSubscription}
           />
+        </ListCard>
+        <SectionLabel>{t('settings.data')}</SectionLabel>
+        <ListCard>
+          <BackupRow />
+          <ListRow
+            icon="tray-arrow-down"
+            title={t('restore.title')}
+            onPress={() => navigation.navigate('RestoreBackup')}
+          />
+          <SpreadsheetRow />
         </ListCard>
         <ListCard>
           <ListRow

@@ -23,7 +23,7 @@ export function AthleteHeader({ athlete, avatarSize, ...listRowProps }) {
     <ListRow
       leading={<Avatar athlete={athlete} size={avatarSize} />}
       title={athlete.name}
-      trailingIcon="chevron-right"
+      trailingIcon={listRowProps.onPress ? 'chevron-right' : null}
       hitSlop={12}
       style={styles.header}
       {...listRowProps}
