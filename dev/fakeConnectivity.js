@@ -3,6 +3,9 @@ export function createFakeConnectivity(devSettings) {
 
   return {
     isConnected: async () => isOnline(),
-    subscribe: (listener) => devSettings.subscribe(() => listener(isOnline())),
+    subscribe(listener) {
+      listener(isOnline());
+      return devSettings.subscribe(() => listener(isOnline()));
+    },
   };
 }

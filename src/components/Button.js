@@ -23,7 +23,7 @@ export function Button({
   variant = 'accent',
   isSmall = false,
   isLoading = false,
-  disabled = false,
+
   numberOfLines,
   style,
   ...touchableProps
@@ -35,8 +35,7 @@ export function Button({
   return (
     <Touchable
       aria-label={joinTexts([label, labelSuffix], ' ')}
-      aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      isBusy={isLoading}
       style={[
         styles.button,
         isSmall && styles.smallButton,

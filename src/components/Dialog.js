@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Modal, Portal, useTheme } from 'react-native-paper';
+import { Modal, useTheme } from 'react-native-paper';
 
 import { Button } from './Button';
+import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
 import { SHEET_RADIUS } from '../theme/metrics';
 
@@ -68,9 +69,9 @@ export function DialogWindow({
 // A dialog is open while it is mounted. Without onConfirm it has only the cancel button.
 export function Dialog(windowProps) {
   return (
-    <Portal>
+    <ModalPortal>
       <DialogWindow {...windowProps} />
-    </Portal>
+    </ModalPortal>
   );
 }
 
@@ -79,9 +80,9 @@ export function Dialog(windowProps) {
 export function withPortal(Component) {
   return function PortalWrapper(props) {
     return (
-      <Portal>
+      <ModalPortal>
         <Component {...props} />
-      </Portal>
+      </ModalPortal>
     );
   };
 }

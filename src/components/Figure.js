@@ -30,6 +30,12 @@ export function describeFigure({ label, text, unit }) {
   return `${label}: ${joinTexts([text, unit], ' ')}`;
 }
 
+// Columns line up between rows, and grow or wrap only for a value that does not fit.
+function getColumnStyle(figureIndex, figureCount) {
+  if (figureCount > 3) return styles.halfColumn;
+  return figureIndex === figureCount - 1 ? styles.lastColumn : styles.column;
+}
+
 // figures is [{ label, text, unit }].
 export function FigureRow({ figures, isOnAppBar = false }) {
   const color = isOnAppBar ? 'onAppBar' : 'text';
@@ -37,13 +43,13 @@ export function FigureRow({ figures, isOnAppBar = false }) {
 
   return (
     <View style={styles.row}>
-      {figures.map((figure) => (
+      {figures.map((figure, figureIndex) => (
         <View
           key={figure.label}
           accessible
           role="group"
           aria-label={describeFigure(figure)}
-          style={[styles.figure, figures.length === 4 && styles.halfWidthFigure]}
+          style={getColumnStyle(figureIndex, figures.length)}
         >
           <ValueText
             text={figure.text}
@@ -66,8 +72,9 @@ const styles = StyleSheet.create({
   // A nested Text with a smaller line height would clip the value on Android.
   unit: { lineHeight: undefined },
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  figure: { flexGrow: 1, minWidth: '26%', paddingRight: 8 },
-  halfWidthFigure: { minWidth: '50%' },
+  column: { minWidth: '36%', paddingRight: 6 },
+  lastColumn: { flexGrow: 1, minWidth: '20%' },
+  halfColumn: { minWidth: '50%', paddingRight: 6 },
   // The label wraps inside the column and does not add to its width.
   labelRow: { flexDirection: 'row' },
   label: { flexGrow: 1, width: 0 },

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Modal, Portal, useTheme } from 'react-native-paper';
+import { Modal, useTheme } from 'react-native-paper';
 
 import { AppBarAction } from './AppBar';
 import { Icon } from './Icon';
+import { ModalPortal } from './ModalPortal';
 import { ListRow } from './ListRow';
 import { CARD_RADIUS } from '../theme/metrics';
 
@@ -29,7 +30,7 @@ export function OverflowMenu({ items, icon = 'dots-vertical', label }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Portal>
+        <ModalPortal>
           <Modal
             visible
             onDismiss={() => setIsOpen(false)}
@@ -50,7 +51,7 @@ export function OverflowMenu({ items, icon = 'dots-vertical', label }) {
               />
             ))}
           </Modal>
-        </Portal>
+        </ModalPortal>
       )}
     </>
   );

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 import { CARD_GAP, SCREEN_PADDING, SHEET_RADIUS } from '../theme/metrics';
@@ -98,9 +99,9 @@ export function Sheet({ isVisible, ...overlayProps }) {
   if (!isMounted) return null;
 
   return (
-    <Portal>
+    <ModalPortal isOpen={isVisible}>
       <SheetOverlay isVisible={isVisible} {...overlayProps} />
-    </Portal>
+    </ModalPortal>
   );
 }
 

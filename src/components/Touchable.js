@@ -1,11 +1,22 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-export function Touchable({ role = 'button', disabled = false, style, ...pressableProps }) {
+export function Touchable({
+  role = 'button',
+  disabled = false,
+  isBusy = false,
+  style,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role={role}
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && !isBusy && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -17,6 +17,8 @@ export function AthleteFormScreen({ route }) {
   const athlete = useSelector((state) => selectAthlete(state, athleteId));
   const form = useAthleteForm(athlete);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  // Both presses of a double tap can arrive before the next render.
+  const isSubmittedRef = useRef(false);
 
   async function createAthlete(fields) {
     const newAthleteId = await dispatch(addAthlete(fields));
@@ -25,7 +27,8 @@ export function AthleteFormScreen({ route }) {
 
   function submitForm() {
     const fields = form.validateForm();
-    if (!fields || isSubmitted) return;
+    if (!fields || isSubmittedRef.current) return;
+    isSubmittedRef.current = true;
     setIsSubmitted(true);
     if (athlete) dispatch(updateAthlete(athleteId, fields));
     else createAthlete(fields);

@@ -13,7 +13,7 @@ const isConnectedState = (networkState) => networkState.isConnected !== false;
 export const connectivity = {
   isConnected: async () => isConnectedState(await fetchNetworkState()),
 
-  // Calls listener(isConnected) on every network change. Returns the unsubscribe function.
+  // Calls listener(isConnected) at once and on every change. Returns the unsubscribe function.
   subscribe: (listener) =>
     addEventListener((networkState) => listener(isConnectedState(networkState))),
 };

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { ON_TARGET_CELL, TARGET_CELL_COUNT, TARGET_COLUMN_COUNT } from '../../domain/kinds/snap';
 import { CARD_RADIUS } from '../../theme/metrics';
@@ -10,10 +10,18 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { GridCell } from './GridCell';
 
-// A standing punter and a kneeling holder, by snapKind, in a 100 × 100 view box.
-const RECEIVER_PATHS = {
-  punt: 'M50 -5a9.5 9.5 0 100 19 9.5 9.5 0 000-19zM35 15h30q11 1 13 17l-8 16v52H54l-4-14-4 14H30V48l-8-16q2-16 13-17z',
-  fg: 'M58 6a10 10 0 100 20 10 10 0 000-20zM47 27h22q10 2 10 15l-5 30v18h16v10H58V80H38v20H23V72q0-7 8-7h13l-7-22q0-14 10-16z',
+// A standing punter and a kneeling holder, by snapKind, in a view box that is 100 units high.
+const RECEIVER_SHAPES = {
+  punt: {
+    head: { cx: 50, cy: 9 },
+    torso: 'M39 27h22l-3 36H42z',
+    limbs: 'M37 27L27 43l15 8M63 27l10 16-15 8M43 63l-3 40M57 63l3 40',
+  },
+  fg: {
+    head: { cx: 56, cy: 17 },
+    torso: 'M48 35h19l-2 34H54z',
+    limbs: 'M46 35L33 46l11 6M69 35l7 15-18 3M55 70L31 71l-1 25M63 70l-2 25h22',
+  },
 };
 
 const LABELLED_CELLS = [1, 3, 5, 7];
@@ -42,6 +50,7 @@ function CellHint({ cellIndex }) {
 export function SnapTarget({ snapKind, ...cellProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { head, torso, limbs } = RECEIVER_SHAPES[snapKind];
 
   return (
     <View
@@ -53,10 +62,21 @@ export function SnapTarget({ snapKind, ...cellProps }) {
         aria-hidden
         width="100%"
         height="100%"
-        viewBox="0 0 100 100"
+        viewBox="10 0 80 100"
+        preserveAspectRatio="xMidYMax meet"
         style={StyleSheet.absoluteFill}
       >
-        <Path d={RECEIVER_PATHS[snapKind]} fill={colors.endZone} />
+        <G
+          fill={colors.endZone}
+          stroke={colors.endZone}
+          strokeWidth={11}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <Circle {...head} r={4.5} />
+          <Path d={torso} />
+          <Path d={limbs} fill="none" />
+        </G>
       </Svg>
       <View style={styles.rows}>
         {range(0, TARGET_CELL_COUNT, TARGET_COLUMN_COUNT).map((firstCellIndex) => (

@@ -2,7 +2,7 @@ import { max } from 'd3-array';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { computeMakeRate, getKickDistance } from '../../domain/kinds/fieldGoal';
 import { computeSprayMarkers } from '../../domain/sprayMarkers';
@@ -16,6 +16,7 @@ import { useFieldGeometry } from './useFieldGeometry';
 
 const MIN_VISIBLE_YARD_LINE = 30;
 const HEIGHT_PER_YARD = 6;
+const MAX_OPAQUE_PATH_REP_COUNT = 30;
 
 function describeMarker({ reps, hash, minYardLine, maxYardLine }, { t, formatValue }) {
   const distances = [...new Set([minYardLine, maxYardLine])].map((yardLine) =>
@@ -75,9 +76,11 @@ export function SprayChart({ reps, onPressReps }) {
         style={StyleSheet.absoluteFill}
       >
         <FieldBackground geometry={geometry} />
-        {markers.map((marker) => (
-          <KickPaths key={marker.id} marker={marker} geometry={geometry} />
-        ))}
+        <G opacity={reps.length > MAX_OPAQUE_PATH_REP_COUNT ? 0.4 : 1}>
+          {markers.map((marker) => (
+            <KickPaths key={marker.id} marker={marker} geometry={geometry} />
+          ))}
+        </G>
         {markers.map((marker) => (
           <KickMarker key={marker.id} marker={marker} geometry={geometry} />
         ))}

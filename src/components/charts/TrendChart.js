@@ -12,7 +12,7 @@ const Y_TICK_COUNT = 3;
 
 // The padding keeps identical values from collapsing the axis.
 const AXIS_LIMITS = {
-  percentage: { padding: 5, max: 100 },
+  percentage: { padding: 10, max: 100 },
   time: { padding: 0.02, max: Infinity },
 };
 

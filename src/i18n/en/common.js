@@ -49,6 +49,7 @@ export default {
     athletes_other: '{{count, number}} athletes',
     sessions_one: '{{count, number}} session',
     sessions_other: '{{count, number}} sessions',
+    videos_zero: 'no videos',
     videos_one: '{{count, number}} video',
     videos_other: '{{count, number}} videos',
     days_one: '{{count, number}} day',

@@ -25,7 +25,10 @@ export default {
     puntSnap: 'Punt snaps',
     fgSnap: 'Field goal snaps',
   },
-  snapNames: {
+  categoryNames: {
+    fg: 'Field goal',
+    kickoff: 'Kickoff',
+    punt: 'Punt',
     puntSnap: 'Punt snap',
     fgSnap: 'Field goal snap',
   },

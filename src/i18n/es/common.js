@@ -49,6 +49,7 @@ export default {
     athletes_other: '{{count, number}} atletas',
     sessions_one: '{{count, number}} sesión',
     sessions_other: '{{count, number}} sesiones',
+    videos_zero: 'ningún video',
     videos_one: '{{count, number}} video',
     videos_other: '{{count, number}} videos',
     days_one: '{{count, number}} día',

@@ -25,7 +25,10 @@ export default {
     puntSnap: 'Centros de despeje',
     fgSnap: 'Centros de gol de campo',
   },
-  snapNames: {
+  categoryNames: {
+    fg: 'Gol de campo',
+    kickoff: 'Salida',
+    punt: 'Despeje',
     puntSnap: 'Centro de despeje',
     fgSnap: 'Centro de gol de campo',
   },

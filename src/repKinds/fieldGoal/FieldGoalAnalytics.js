@@ -1,4 +1,4 @@
-import { getFieldGoalFigures } from './figures';
+import { getAnalyticsFigures } from './figures';
 import { HashRateTable } from './HashRateTable';
 import { MissTendencyCard } from './MissTendencyCard';
 import { Card, FigureRow, useFormatter } from '../../components';
@@ -23,7 +23,7 @@ export function FieldGoalAnalytics({ reps, onPressReps }) {
         <BarList rows={bandRows} color="made" />
       </Card>
       <Card title={t('charts.sprayChart')}>
-        <FigureRow figures={getFieldGoalFigures(reps, formatter)} />
+        <FigureRow figures={getAnalyticsFigures(reps, formatter)} />
         <SprayChart reps={reps} onPressReps={onPressReps} />
       </Card>
       <Card title={t('analytics.byHash')}>

@@ -1,8 +1,8 @@
 import { FieldGoalAnalytics } from './FieldGoalAnalytics';
 import { FieldGoalPanel } from './FieldGoalPanel';
-import { getFieldGoalFigures } from './figures';
+import { getAnalyticsFigures, getSummaryFigures } from './figures';
 import { ResultControls } from './ResultControls';
-import { joinTexts, NO_DATA_TEXT } from '../../components';
+import { joinTexts } from '../../components';
 import { SprayChart } from '../../components/charts/SprayChart';
 import {
   computeFieldGoalStats,
@@ -25,8 +25,8 @@ export const fieldGoalKind = {
   RepDrawing: ({ rep }) => <SprayChart reps={[rep]} />,
   SessionChart: SprayChart,
   Analytics: FieldGoalAnalytics,
-  getSummaryFigures: getFieldGoalFigures,
-  getAnalyticsFigures: getFieldGoalFigures,
+  getSummaryFigures,
+  getAnalyticsFigures,
   trend: { measure: 'percentage' },
 
   squadColumns: [
@@ -67,9 +67,12 @@ export const fieldGoalKind = {
   getRepFigures: (rep, { t, createFigure }) => [
     createFigure(t('fields.distance'), getKickDistance(rep.yardLine), 'distance'),
     { label: t('fields.result'), text: formatResult(rep, t) },
+    {
+      label: t('fields.yardLine'),
+      text: String(rep.yardLine),
+      unit: rep.hash && t(`hashes.${rep.hash}`),
+    },
     createFigure(t('fields.opTime'), rep.opTime, 'time'),
-    createFigure(t('fields.yardLine'), rep.yardLine, 'count'),
-    { label: t('fields.hash'), text: rep.hash ? t(`directions.${rep.hash}`) : NO_DATA_TEXT },
   ],
 
   getOverviewFigures(reps, { t, createFigure }) {

@@ -43,10 +43,7 @@ export const snapKind = {
     const accuracy = formatAccuracy(rep, t);
     return {
       title: time ?? t('stats.untimed'),
-      detail: joinTexts([
-        t(`snapNames.${getRepCategory(rep)}`),
-        rep.laces && t(`laces.${rep.laces}`),
-      ]),
+      detail: rep.laces && t(`laces.${rep.laces}`),
       badge: accuracy && {
         label: accuracy,
         tone: rep.accuracyCell === ON_TARGET_CELL ? 'made' : 'primary',
@@ -63,7 +60,8 @@ export const snapKind = {
   ],
 
   getOverviewFigures(reps, formatter) {
-    const labelKey = reps.length > 0 ? `snapNames.${getRepCategory(reps[0])}` : 'fields.snapTime';
+    const labelKey =
+      reps.length > 0 ? `categoryNames.${getRepCategory(reps[0])}` : 'fields.snapTime';
     return getSnapFigures(reps, formatter, formatter.t(labelKey));
   },
 

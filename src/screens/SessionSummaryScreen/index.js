@@ -15,6 +15,7 @@ import {
   SectionTitle,
   useContentStyle,
 } from '../../components';
+import { CATEGORIES, getRepCategory } from '../../domain/categories';
 import { filterRepsByAthlete, getRepKey } from '../../domain/reps';
 import { selectAthletesById } from '../../redux/athleteSelectors';
 import { selectSessionAthletes, selectSessionLog } from '../../redux/sessionSelectors';
@@ -44,6 +45,8 @@ function SessionSummary({ log, navigation }) {
     [log.reps, athleteId],
   );
   const isCombined = athletes.length > 1;
+  // Mixed and snap sessions can hold several categories.
+  const showsCategories = !CATEGORIES.includes(session.type);
 
   const header = (
     <View style={styles.header}>
@@ -67,7 +70,7 @@ function SessionSummary({ log, navigation }) {
         onPressReps={openReps}
         reps={reps}
         isCombined={isCombined}
-        showsTitles={session.type === 'mixed' || session.type === 'snap'}
+        showsTitles={showsCategories}
       />
       {session.chartedSetId &&
         athletes.map((athlete) => (
@@ -94,7 +97,7 @@ function SessionSummary({ log, navigation }) {
   function renderRep({ item: rep, index }) {
     const context = joinTexts([
       isCombined && athletesById.get(rep.athleteId).name,
-      session.type === 'mixed' && t(`sessionTypes.${rep.kind}`),
+      showsCategories && t(`categoryNames.${getRepCategory(rep)}`),
     ]);
     return (
       <ListCardItem isFirst={index === 0} isLast={index === reps.length - 1}>
