@@ -36,7 +36,7 @@ function getColumnStyle(figureIndex, figureCount) {
   return figureIndex === figureCount - 1 ? styles.lastColumn : styles.column;
 }
 
-// figures is [{ label, text, unit }].
+// figures is [{ label, text, unit, isWord }].
 export function FigureRow({ figures, isOnAppBar = false }) {
   const color = isOnAppBar ? 'onAppBar' : 'text';
   const secondaryColor = isOnAppBar ? 'onAppBarSecondary' : 'textSecondary';
@@ -56,6 +56,7 @@ export function FigureRow({ figures, isOnAppBar = false }) {
             unit={figure.unit}
             color={color}
             unitColor={secondaryColor}
+            style={figure.isWord && styles.word}
           />
           <View style={styles.labelRow}>
             <Text variant="secondary" color={secondaryColor} isCompact style={styles.label}>
@@ -72,8 +73,9 @@ const styles = StyleSheet.create({
   // A nested Text with a smaller line height would clip the value on Android.
   unit: { lineHeight: undefined },
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  column: { minWidth: '36%', paddingRight: 6 },
-  lastColumn: { flexGrow: 1, minWidth: '20%' },
+  column: { flexGrow: 1, minWidth: '28%', paddingRight: 6 },
+  lastColumn: { flexGrow: 1, minWidth: '22%' },
+  word: { fontSize: 26 },
   halfColumn: { minWidth: '50%', paddingRight: 6 },
   // The label wraps inside the column and does not add to its width.
   labelRow: { flexDirection: 'row' },

@@ -119,7 +119,7 @@ export function SheetContent({ isList = false, ...scrollViewProps }) {
 
 // The fixed part of a sheet below its content.
 export function SheetFooter({ children }) {
-  return <View style={styles.content}>{children}</View>;
+  return <View style={[styles.content, styles.footer]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -129,5 +129,6 @@ const styles = StyleSheet.create({
   header: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingTop: 10, paddingBottom: 8 },
   handle: { width: 40, height: 4, alignSelf: 'center', borderRadius: 2 },
   content: { gap: CARD_GAP, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  footer: { paddingTop: 6 },
   listContent: { paddingBottom: 12 },
 });

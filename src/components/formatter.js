@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import { roundHalfUp } from '../domain/statistics';
 import { convertFromYards } from '../domain/units';
 
-export const NO_DATA_TEXT = '—';
+const NO_DATA_TEXT = '—';
 
 // A measure names how a stored value is displayed.
 const MEASURES = {
@@ -22,6 +22,10 @@ const DAYS_SHOWN_AS_WEEKDAY = 7;
 
 export function joinTexts(texts, separator = ' · ') {
   return texts.filter(Boolean).join(separator);
+}
+
+export function createWordFigure(label, word) {
+  return { label, text: word ?? NO_DATA_TEXT, isWord: true };
 }
 
 function capitalizeText(text) {

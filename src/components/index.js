@@ -12,7 +12,7 @@ export { Dialog } from './Dialog';
 export { FormExitGuard } from './DiscardChanges';
 export { EmptyState } from './EmptyState';
 export { describeFigure, FigureRow, ValueText } from './Figure';
-export { joinTexts, NO_DATA_TEXT } from './formatter';
+export { createWordFigure, joinTexts } from './formatter';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

@@ -2,24 +2,30 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getRepKind } from '.';
+import { useLayoutSize } from '../components';
 
 // The charting panel of rep.kind. header goes above it; sessionReps are the athlete's earlier reps.
 // A scroll that starts on a button fires onPressIn, so the stopwatch is outside the ScrollView.
 export function RepEditor({ rep, sessionReps, header, onChange, onRunningChange }) {
   const { Panel, FixedControls } = getRepKind(rep.kind);
   const [isOptionalStopwatchOn, setIsOptionalStopwatchOn] = useState(false);
+  const [viewport, handleLayout] = useLayoutSize({ height: Infinity });
+  const [contentHeight, setContentHeight] = useState(0);
 
   return (
     <View style={styles.editor}>
       <ScrollView
         alwaysBounceVertical={false}
         persistentScrollbar
+        onLayout={handleLayout}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={styles.panel}
       >
         {header}
         <Panel
           rep={rep}
           sessionReps={sessionReps}
+          isScrollable={Math.floor(contentHeight) > Math.ceil(viewport.height)}
           isOptionalStopwatchOn={isOptionalStopwatchOn}
           onOptionalStopwatchChange={setIsOptionalStopwatchOn}
           onChange={onChange}

@@ -15,7 +15,7 @@ export function KickIllustration({ style }) {
   const getY = (fraction) => fraction * height;
   const postX = getX(0.64);
   const halfPostWidth = getY(0.17);
-  const scale = Math.max(0.7, height / 240);
+  const scale = Math.max(0.45, height / 220);
 
   return (
     <View aria-hidden onLayout={handleLayout} style={[styles.frame, style]}>

@@ -10,6 +10,7 @@ import { CARD_RADIUS } from '../../theme/metrics';
 export function FieldGoalPanel({
   rep,
   sessionReps,
+  isScrollable,
   isOptionalStopwatchOn,
   onOptionalStopwatchChange,
   onChange,
@@ -20,7 +21,12 @@ export function FieldGoalPanel({
   return (
     <>
       <View style={styles.field}>
-        <FieldPositionPicker rep={rep} sessionReps={sessionReps} onChange={onChange} />
+        <FieldPositionPicker
+          rep={rep}
+          sessionReps={sessionReps}
+          isScrollable={isScrollable}
+          onChange={onChange}
+        />
         <Chip
           variant="turf"
           label={t('fieldGoal.extraPoint')}

@@ -17,6 +17,8 @@ import { computeSprayMarkers } from '../../domain/sprayMarkers';
 const MIN_MARKER_SPACING = 14;
 
 const BALL_CLEARANCE = 32;
+const MAX_TAP_DISTANCE = 10;
+const LONG_PRESS_MS = 200;
 
 // Moves a marker that the ball would hide to the side of the ball.
 function getMarkerOffsetX(marker, rep, { pointsPerYard }) {
@@ -25,7 +27,8 @@ function getMarkerOffsetX(marker, rep, { pointsPerYard }) {
   return marker.hash === 'L' ? -BALL_CLEARANCE : BALL_CLEARANCE;
 }
 
-function BallPosition({ rep, geometry }) {
+// children are drawn above the ball's line and path, and below the ball.
+function BallPosition({ rep, geometry, children }) {
   const { colors } = useTheme();
   const x = geometry.getHashX(rep.hash ?? 'M');
   const y = geometry.getY(rep.yardLine);
@@ -43,13 +46,23 @@ function BallPosition({ rep, geometry }) {
         strokeDasharray="1.5 6"
       />
       <Circle cx={x} cy={y} r={22} fill={colors.accent} fillOpacity={0.35} />
+      {children}
       <FootballShape x={x} y={y} />
     </>
   );
 }
 
+// In a panel that scrolls, a plain drag has to scroll it, so dragging the ball takes a long press.
+function createPositionGesture(moveBall, isScrollable) {
+  const pan = Gesture.Pan().withTestId('fieldPosition').runOnJS(true).onUpdate(moveBall);
+  if (!isScrollable) return pan.minDistance(0).onBegin(moveBall);
+
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onStart(moveBall);
+  return Gesture.Race(tap, pan.activateAfterLongPress(LONG_PRESS_MS).onStart(moveBall));
+}
+
 // Fills its parent. A tap or drag places the ball; a screen reader uses the controls below it.
-export function FieldPositionPicker({ rep, sessionReps, onChange }) {
+export function FieldPositionPicker({ rep, sessionReps, isScrollable, onChange }) {
   const { t } = useTranslation();
   const [geometry, handleLayout] = useFieldGeometry({
     maxYardLine: MAX_YARD_LINE,
@@ -66,15 +79,8 @@ export function FieldPositionPicker({ rep, sessionReps, onChange }) {
     if (yardLine !== rep.yardLine || hash !== rep.hash) onChange({ yardLine, hash });
   }
 
-  const gesture = Gesture.Pan()
-    .withTestId('fieldPosition')
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(moveBall)
-    .onUpdate(moveBall);
-
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={createPositionGesture(moveBall, isScrollable)}>
       <View
         accessible
         role="img"
@@ -84,15 +90,16 @@ export function FieldPositionPicker({ rep, sessionReps, onChange }) {
       >
         <Svg width={geometry.width} height={geometry.height} style={StyleSheet.absoluteFill}>
           <FieldBackground geometry={geometry} />
-          {markers.map((marker) => (
-            <KickMarker
-              key={marker.id}
-              marker={marker}
-              geometry={geometry}
-              offsetX={getMarkerOffsetX(marker, rep, geometry)}
-            />
-          ))}
-          <BallPosition rep={rep} geometry={geometry} />
+          <BallPosition rep={rep} geometry={geometry}>
+            {markers.map((marker) => (
+              <KickMarker
+                key={marker.id}
+                marker={marker}
+                geometry={geometry}
+                offsetX={getMarkerOffsetX(marker, rep, geometry)}
+              />
+            ))}
+          </BallPosition>
         </Svg>
       </View>
     </GestureDetector>

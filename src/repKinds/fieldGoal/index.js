@@ -2,7 +2,7 @@ import { FieldGoalAnalytics } from './FieldGoalAnalytics';
 import { FieldGoalPanel } from './FieldGoalPanel';
 import { getAnalyticsFigures, getSummaryFigures } from './figures';
 import { ResultControls } from './ResultControls';
-import { joinTexts } from '../../components';
+import { createWordFigure, joinTexts } from '../../components';
 import { SprayChart } from '../../components/charts/SprayChart';
 import {
   computeFieldGoalStats,
@@ -66,7 +66,7 @@ export const fieldGoalKind = {
 
   getRepFigures: (rep, { t, createFigure }) => [
     createFigure(t('fields.distance'), getKickDistance(rep.yardLine), 'distance'),
-    { label: t('fields.result'), text: formatResult(rep, t) },
+    createWordFigure(t('fields.result'), formatResult(rep, t)),
     {
       label: t('fields.yardLine'),
       text: String(rep.yardLine),

@@ -1,4 +1,4 @@
-import { NO_DATA_TEXT } from '../../components';
+import { createWordFigure } from '../../components';
 import { computeHangtimeRatio, hasHangtimeRatio } from '../../domain/advancedStats';
 import { computeDistanceKickStats } from '../../domain/kinds/distanceKick';
 import { computeMean, computeSampleDeviation } from '../../domain/statistics';
@@ -40,10 +40,10 @@ export const puntKind = {
 
   getRepFigures(rep, formatter) {
     const { t } = formatter;
-    const text = rep.direction ? t(`directions.${rep.direction}`) : NO_DATA_TEXT;
+    const direction = rep.direction && t(`directions.${rep.direction}`);
     return [
       ...distanceKickKind.getRepFigures(rep, formatter),
-      { label: t('fields.direction'), text },
+      createWordFigure(t('fields.direction'), direction),
     ];
   },
 

@@ -1,4 +1,4 @@
-import { joinTexts, NO_DATA_TEXT } from '../../components';
+import { createWordFigure, joinTexts } from '../../components';
 import { SnapTarget } from '../../components/charts/SnapTarget';
 import { getRepCategory } from '../../domain/categories';
 import { computeSnapStats, ON_TARGET_CELL } from '../../domain/kinds/snap';
@@ -54,9 +54,9 @@ export const snapKind = {
 
   getRepFigures: (rep, { t, createFigure }) => [
     createFigure(t('fields.snapTime'), rep.snapTime, 'time'),
-    { label: t('fields.accuracy'), text: formatAccuracy(rep, t) ?? NO_DATA_TEXT },
-    { label: t('fields.snapKind'), text: t(`sessionTypes.${rep.snapKind}`) },
-    { label: t('fields.laces'), text: rep.laces ? t(`laces.${rep.laces}`) : NO_DATA_TEXT },
+    createWordFigure(t('fields.accuracy'), formatAccuracy(rep, t)),
+    createWordFigure(t('fields.snapKind'), t(`sessionTypes.${rep.snapKind}`)),
+    createWordFigure(t('fields.laces'), rep.laces && t(`laces.${rep.laces}`)),
   ],
 
   getOverviewFigures(reps, formatter) {

@@ -11,7 +11,7 @@ const BENEFIT_ICONS = {
   ads: 'advertisements-off',
 };
 
-// The illustration takes only the height that the content leaves free.
+// The illustration takes the height that the content leaves free.
 export function PaywallLayout({ footer, children }) {
   const { t } = useTranslation();
 
@@ -41,6 +41,6 @@ export function PaywallLayout({ footer, children }) {
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  illustration: { flexGrow: 1, maxHeight: 240 },
+  illustration: { flexGrow: 1, minHeight: 64, maxHeight: 240 },
   content: { gap: CARD_GAP, padding: SCREEN_PADDING },
 });

@@ -31,7 +31,7 @@ export function ShareCardScreen({ route }) {
   return (
     <Screen>
       <AppBar title={t('share.title')} backType="close" />
-      <ScreenContent style={styles.content}>
+      <ScreenContent>
         <View style={styles.preview}>
           <View
             ref={cardRef}
@@ -59,7 +59,6 @@ export function ShareCardScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 8 },
   // Only the preview has round corners. In the image they would be transparent.
-  preview: { overflow: 'hidden', borderRadius: SHEET_RADIUS },
+  preview: { marginHorizontal: -8, overflow: 'hidden', borderRadius: SHEET_RADIUS },
 });
