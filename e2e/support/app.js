@@ -47,6 +47,25 @@ function createAppDriver(page, { locale, projectName }) {
 
     typeText: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
 
+    // Enters an outcome with one press, saves it and waits until it is confirmed as rep seq.
+    async saveRep(seq, outcomeButtonName) {
+      await getControl(outcomeButtonName).click();
+      await getControl(/^Save rep/).click();
+      await page.getByText(`Rep ${seq} ·`).waitFor();
+    },
+
+    async chooseFile(buttonName, filePath) {
+      const fileChooser = page.waitForEvent('filechooser');
+      await getControl(buttonName).click();
+      await (await fileChooser).setFiles(filePath);
+    },
+
+    async downloadFile(buttonName) {
+      const download = page.waitForEvent('download');
+      await getControl(buttonName).click();
+      return download;
+    },
+
     async scrollBy(distance) {
       await page.mouse.move(8, page.viewportSize().height / 2);
       await page.mouse.wheel(0, distance);
