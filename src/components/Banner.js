@@ -22,7 +22,7 @@ export function Banner({ message, tone = 'error', actions = [], style }) {
     <Card background={background} style={[styles.banner, style]}>
       <View style={styles.messageRow}>
         <Icon name={icon} color={iconColor} size={22} />
-        <Text role="alert" style={styles.message}>
+        <Text role="alert" isCompact style={styles.message}>
           {message}
         </Text>
       </View>

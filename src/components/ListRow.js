@@ -33,7 +33,7 @@ export function ListRow({
         )}
       </View>
       {Boolean(value) && (
-        <Text variant="bodyStrong" color={valueColor} align="right" style={styles.value}>
+        <Text variant="bodyStrong" color={valueColor} align="right" isCompact style={styles.value}>
           {value}
         </Text>
       )}
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '40%' },
 });

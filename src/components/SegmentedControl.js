@@ -31,6 +31,7 @@ export function SegmentedControl({ label, options, value, onChange, isOptional =
             style={[
               styles.segment,
               options.length > 3 && styles.contentWidthSegment,
+              !option.label.includes(' ') && styles.singleWordSegment,
               isSelected && { backgroundColor: colors.primary },
             ]}
           >
@@ -38,8 +39,7 @@ export function SegmentedControl({ label, options, value, onChange, isOptional =
               variant="bodyStrong"
               color={isSelected ? 'onPrimary' : 'textSecondary'}
               align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
+
               isCompact
             >
               {option.label}
@@ -63,4 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS - TRACK_PADDING,
   },
   contentWidthSegment: { flexBasis: 'auto' },
+  singleWordSegment: { flexShrink: 0 },
 });
