@@ -138,6 +138,12 @@ test('ends the session from the modal', async () => {
   expect(screen.getByText('20/20 (100%)')).toBeOnTheScreen();
 });
 
+test('says how many ads a session far past the limit needs', async () => {
+  await saveRepAtLimit({ repCount: 35 });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/it takes 2 ads/);
+});
+
 describe('after a lapse in a session of 60 reps', () => {
   beforeEach(async () => {
     const { devSettings } = await renderApp({

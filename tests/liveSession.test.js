@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { doubleTapButton, getControl, pressButton, renderApp } from './support/app';
+import { advanceTime, doubleTapButton, getControl, pressButton, renderApp } from './support/app';
 import {
   createActiveSessionRecords,
   createAthleteRecords,
@@ -75,6 +75,16 @@ describe('undo', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('Rep 1 · 37 yd, made')).toBeOnTheScreen();
+  });
+
+  test('removes one rep on a double tap', async () => {
+    await renderApp({ records: createActiveSessionRecords({ repCount: 3 }) });
+
+    fireEvent.press(getControl('Undo'));
+    await advanceTime(150);
+    await pressButton('Undo');
+
+    expect(screen.getByText('2 of 20 free reps')).toBeOnTheScreen();
   });
 
   test('asks first when the rep has a note', async () => {

@@ -7,6 +7,11 @@ const KIND_DEFAULTS = Object.assign(
   ...REP_KINDS.map((kind) => getKindRules(kind).draftDefaults),
 );
 
+const OUTCOME_FIELDS = [
+  'videoId',
+  ...REP_KINDS.flatMap((kind) => getKindRules(kind).outcomeFields),
+];
+
 export function getInitialDraftDefaults(session, athlete) {
   const kind = session.type === 'mixed' ? getAthleteKinds(athlete)[0] : session.type;
   return { kind, ...KIND_DEFAULTS };
@@ -22,8 +27,7 @@ export function createDraftRep({ id, sessionId, athleteId, draftDefaults }) {
 }
 
 export function hasOutcome(draftRep) {
-  const outcomeFields = ['videoId', ...getKindRules(draftRep.kind).outcomeFields];
-  return outcomeFields.some((field) => draftRep[field] !== null);
+  return OUTCOME_FIELDS.some((field) => draftRep[field] !== null);
 }
 
 // A draft keeps the values of every panel; the rep gets only those of its own kind.

@@ -11,7 +11,7 @@ test('does not count draft defaults as an outcome', () => {
   expect(hasOutcome(draftRep)).toBe(false);
 });
 
-test.each([{ distance: 0 }, { placementCol: 0 }, { videoId: 'clip' }])(
+test.each([{ distance: 0 }, { placementCol: 0 }, { made: false }, { videoId: 'clip' }])(
   'counts %j as an outcome',
   (fields) => {
     expect(hasOutcome({ ...draftRep, ...fields })).toBe(true);

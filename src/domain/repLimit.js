@@ -10,3 +10,8 @@ export function getRepLimit({ isPremium, extensionsUsed }) {
 export function isRepLimitReached(repCount, repLimit) {
   return repLimit !== null && repCount >= repLimit;
 }
+
+// The extensions needed before the next rep fits. After a lapse of Premium it can be more than one.
+export function countRequiredExtensions(repCount, repLimit) {
+  return Math.floor((repCount - repLimit) / REPS_PER_EXTENSION) + 1;
+}

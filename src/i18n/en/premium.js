@@ -16,6 +16,7 @@ export default {
     extensionsLeft_one: '{{count, number}} extension left this session.',
     extensionsLeft_other: '{{count, number}} extensions left this session.',
     noExtensions: 'No extensions are left this session.',
+    severalAdsRequired: 'This session is past the limit, so it takes {{adCount}} ads to make room.',
     watchAd: 'Watch ad for +{{repCount}} reps',
     loadingAd: 'Loading ad…',
     adUnavailable: 'Ad unavailable — try again or go Premium',

@@ -16,6 +16,8 @@ export default {
     extensionsLeft_one: 'Queda {{count, number}} extensión en esta sesión.',
     extensionsLeft_other: 'Quedan {{count, number}} extensiones en esta sesión.',
     noExtensions: 'No quedan extensiones en esta sesión.',
+    severalAdsRequired:
+      'Esta sesión ya pasó el límite: se necesitan {{adCount}} anuncios para seguir.',
     watchAd: 'Ver anuncio por +{{repCount}} reps',
     loadingAd: 'Cargando anuncio…',
     adUnavailable: 'Anuncio no disponible: intenta de nuevo o hazte Premium',

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -70,10 +70,11 @@ export function EndSessionDialog({ session, repCount, draftRep, endedAt, message
 export function StaleSessionPrompt({ session, reps, draftRep }) {
   const { t, formatDate, formatTimeOfDay } = useFormatter();
   const today = useToday();
+  const isFocused = useIsFocused();
   const [dismissedDate, setDismissedDate] = useState(null);
   const lastActivityTime = getLastActivityTime(session, reps);
 
-  if (dismissedDate === today || getLocalDate(lastActivityTime) >= today) return null;
+  if (!isFocused || dismissedDate === today || getLocalDate(lastActivityTime) >= today) return null;
 
   return (
     <EndSessionDialog

@@ -20,6 +20,7 @@ import { selectNewBests } from '../../redux/personalBestSelectors';
 import { getRepKind } from '../../repKinds';
 import { DeleteRepDialog } from '../shared/DeleteRepDialog';
 import { formatNewBest } from '../shared/personalBestText';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 function SavedRep({ rep, showsAthlete }) {
   const formatter = useFormatter();
@@ -31,6 +32,7 @@ function SavedRep({ rep, showsAthlete }) {
     (best) => best.rep.id === rep.id,
   );
   const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
+  const { isSecondPress, recordPress } = useDoubleTapGuard();
 
   const repNumber = t('common.repNumber', { seq: rep.seq });
   const { summary } = getRepKind(rep.kind).describeRep(rep, formatter);
@@ -43,8 +45,13 @@ function SavedRep({ rep, showsAthlete }) {
     dispatch(undoRep(rep));
   }
 
-  // A result can be charted again, but a video or a note cannot.
-  const needsConfirmation = rep.videoId !== null || rep.note !== '';
+  function requestUndo() {
+    if (isSecondPress()) return;
+    recordPress();
+    // A result can be charted again, but a video or a note cannot.
+    if (rep.videoId !== null || rep.note !== '') setIsConfirmingUndo(true);
+    else removeRep();
+  }
 
   return (
     <View style={styles.row}>
@@ -81,7 +88,7 @@ function SavedRep({ rep, showsAthlete }) {
         isSmall
         icon="undo-variant"
         label={t('live.undo')}
-        onPress={needsConfirmation ? () => setIsConfirmingUndo(true) : removeRep}
+        onPress={requestUndo}
         style={styles.undoButton}
       />
       {isConfirmingUndo && (

@@ -17,6 +17,7 @@ import {
   ValueText,
 } from '../../components';
 import {
+  countRequiredExtensions,
   FREE_REP_LIMIT,
   getRepLimit,
   isRepLimitReached,
@@ -53,21 +54,19 @@ function RepLimitOptions({ session, repCount: currentRepCount, onEnd }) {
   const [repCount] = useState(currentRepCount);
   const { extensionsUsed } = session;
 
-  // After a lapse the session can already hold more reps than ads could ever allow.
-  const canExtend =
-    repCount < getRepLimit({ isPremium: false, extensionsUsed: MAX_EXTENSION_COUNT });
+  const repLimit = getRepLimit({ isPremium: false, extensionsUsed });
+  const remainingAdCount = MAX_EXTENSION_COUNT - extensionsUsed;
+  const requiredAdCount = countRequiredExtensions(repCount, repLimit);
+  const canExtend = requiredAdCount <= remainingAdCount;
   const extensionText = canExtend
-    ? t('limit.extensionsLeft', { count: MAX_EXTENSION_COUNT - extensionsUsed })
+    ? t('limit.extensionsLeft', { count: remainingAdCount })
     : t('limit.noExtensions');
   const isLoading = adStatus === 'loading';
 
   return (
     <>
       <SheetContent>
-        <LimitMeter
-          repCount={repCount}
-          repLimit={getRepLimit({ isPremium: false, extensionsUsed })}
-        />
+        <LimitMeter repCount={repCount} repLimit={repLimit} />
         <Text role="heading" variant="title" align="center">
           {t('limit.title')}
         </Text>
@@ -75,6 +74,12 @@ function RepLimitOptions({ session, repCount: currentRepCount, onEnd }) {
           color="textSecondary"
           align="center"
         >{`${t('limit.message', { repCount })} ${extensionText}`}</Text>
+        {canExtend && requiredAdCount > 1 && (
+          <Banner
+            tone="info"
+            message={t('limit.severalAdsRequired', { adCount: requiredAdCount })}
+          />
+        )}
       </SheetContent>
       <SheetFooter>
         {adStatus === 'unavailable' && <Banner message={t('limit.adUnavailable')} />}

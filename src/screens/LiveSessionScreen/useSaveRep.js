@@ -1,25 +1,24 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { saveDraftRep } from '../../redux/liveSessionThunks';
 import { useServices } from '../../services/ServicesContext';
 import { getRepErrorMessage } from '../shared/repErrorMessage';
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export function useSaveRep({ draftRep, isStopwatchRunning }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { clock, haptics } = useServices();
-  const lastSaveMsRef = useRef(-Infinity);
+  const { haptics } = useServices();
+  const { isSecondPress, recordPress } = useDoubleTapGuard();
   const [rejectedDraftId, setRejectedDraftId] = useState(null);
   const [isLimitSheetVisible, setIsLimitSheetVisible] = useState(false);
   const errorMessage = getRepErrorMessage({ rep: draftRep, isStopwatchRunning, t });
 
   function rejectDraft() {
     // The second press of a double tap finds the next, empty draft. That is not an error.
-    if (clock.getNowMs() - lastSaveMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    if (isSecondPress()) return;
     setRejectedDraftId(draftRep.id);
     haptics.playWarning();
   }
@@ -33,7 +32,7 @@ export function useSaveRep({ draftRep, isStopwatchRunning }) {
 
   function saveRep() {
     if (errorMessage) return rejectDraft();
-    lastSaveMsRef.current = clock.getNowMs();
+    recordPress();
     return saveDraft();
   }
 
