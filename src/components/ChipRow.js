@@ -29,6 +29,7 @@ export function ChipRow({ selectedIndex, children }) {
     <ScrollView
       ref={scrollViewRef}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >

@@ -89,7 +89,8 @@ export function withPortal(Component) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dialog: { maxHeight: '92%', marginHorizontal: 24, borderRadius: SHEET_RADIUS },
+  // On iOS Paper applies maxHeight to an inner view, where any value below 100% clips the content.
+  dialog: { maxHeight: '100%', flexShrink: 1, margin: 24, borderRadius: SHEET_RADIUS },
   title: { paddingHorizontal: 24, paddingTop: 24, paddingBottom: 8 },
   content: { gap: 12, paddingHorizontal: 24 },
   actions: {

@@ -41,7 +41,7 @@ export function OverflowMenu({ items, icon = 'dots-vertical', label }) {
             {items.filter(Boolean).map((item) => (
               <ListRow
                 key={item.label}
-                role="menuitem"
+
                 leading={
                   <Icon name={item.icon} color={item.isDestructive ? 'error' : 'textSecondary'} />
                 }

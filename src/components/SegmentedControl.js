@@ -25,6 +25,7 @@ export function SegmentedControl({ label, options, value, onChange, isOptional =
             key={String(option.value)}
             role="radio"
             aria-label={option.accessibilityLabel ?? option.label}
+            accessibilityHint={label}
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(isSelected && isOptional ? null : option.value)}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
@@ -42,6 +42,10 @@ function SheetOverlay({ isVisible, title, onDismiss, children }) {
   const progress = useSharedValue(0);
   useBackButton(isVisible, onDismiss);
 
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   // withTiming skips the animation when the system's reduced motion setting is on.
   useEffect(() => {
     progress.set(withTiming(isVisible ? 1 : 0, { duration: TRANSITION_MS }));
@@ -54,7 +58,8 @@ function SheetOverlay({ isVisible, title, onDismiss, children }) {
 
   return (
     <View
-      aria-modal
+      collapsable={false}
+      onAccessibilityEscape={onDismiss}
       aria-hidden={!isVisible}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
     >

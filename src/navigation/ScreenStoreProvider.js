@@ -13,12 +13,14 @@ export function ScreenStoreProvider({ children }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   // A screen that closes and then deletes its record keeps showing it during the transition.
-  const [stateAtRemoval, setStateAtRemoval] = useState(null);
+  const [removal, setRemoval] = useState(null);
+  // A listener that runs after this one can still prevent the removal.
+  const stateAtRemoval = removal && !removal.event.defaultPrevented ? removal.state : null;
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (!event.defaultPrevented) setStateAtRemoval(store.getState());
+        setRemoval({ event, state: store.getState() });
       }),
     [navigation, store],
   );

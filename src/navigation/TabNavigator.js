@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { Icon, Text, Touchable } from '../components';
@@ -16,6 +16,9 @@ const TAB_ICONS = {
   History: 'chart-timeline-variant',
   Athletes: 'account-group',
 };
+
+// VoiceOver has no trait for the role 'tab'.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // The default tab bar has a fixed height, which clips its labels at large font scales.
 function TabBar({ state, descriptors, navigation, insets }) {
@@ -35,7 +38,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

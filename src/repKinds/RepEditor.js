@@ -25,7 +25,7 @@ export function RepEditor({ rep, sessionReps, header, onChange, onRunningChange 
         <Panel
           rep={rep}
           sessionReps={sessionReps}
-          isScrollable={Math.floor(contentHeight) > Math.ceil(viewport.height)}
+          isScrollable={Math.floor(contentHeight) > viewport.height}
           isOptionalStopwatchOn={isOptionalStopwatchOn}
           onOptionalStopwatchChange={setIsOptionalStopwatchOn}
           onChange={onChange}

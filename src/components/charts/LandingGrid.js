@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import {
   getPlacementCellIndex,
@@ -11,29 +11,36 @@ import {
 } from '../../domain/kinds/distanceKick';
 import { CARD_RADIUS } from '../../theme/metrics';
 import { Text } from '../Text';
+import { useLayoutSize } from '../useLayoutSize';
 import { GridCell } from './GridCell';
 
+const MIN_GRID_HEIGHT = 176;
+
+// react-native-svg does not resolve percentages again after a resize, so coordinates are numbers.
 function LandingField() {
   const { colors } = useTheme();
+  const [{ width, height }, handleLayout] = useLayoutSize({ width: 366, height: MIN_GRID_HEIGHT });
+  const bandHeight = height / PLACEMENT_BAND_COUNT;
+  const createLinePath = (bandIndex) => `M0 ${bandIndex * bandHeight}H${width}`;
 
   return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Rect width="100%" height="100%" fill={colors.turfStripe} />
-      <Rect width="100%" height="25%" fill={colors.endZone} />
-      <Rect y="50%" width="100%" height="25%" fill={colors.turf} />
-      <Line x2="100%" y1="25%" y2="25%" stroke={colors.onTurf} strokeWidth={3} />
-      {['50%', '75%'].map((y) => (
-        <Line
-          key={y}
-          x2="100%"
-          y1={y}
-          y2={y}
+    <View
+      aria-hidden
+      onLayout={handleLayout}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.turfStripe }]}
+    >
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        <Rect width={width} height={bandHeight} fill={colors.endZone} />
+        <Rect y={2 * bandHeight} width={width} height={bandHeight} fill={colors.turf} />
+        <Path d={createLinePath(1)} stroke={colors.onTurf} strokeWidth={3} />
+        <Path
+          d={createLinePath(2) + createLinePath(3)}
           stroke={colors.onTurf}
           strokeOpacity={0.5}
           strokeWidth={1.5}
         />
-      ))}
-    </Svg>
+      </Svg>
+    </View>
   );
 }
 
@@ -71,7 +78,7 @@ export function LandingGrid(cellProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1, minHeight: 176, overflow: 'hidden', borderRadius: CARD_RADIUS },
+  grid: { flexGrow: 1, minHeight: MIN_GRID_HEIGHT, overflow: 'hidden', borderRadius: CARD_RADIUS },
   band: { flex: 1, flexDirection: 'row', gap: 5, paddingVertical: 4, paddingRight: 5 },
   bandLabel: { width: 52, alignSelf: 'center', marginLeft: 3 },
 });

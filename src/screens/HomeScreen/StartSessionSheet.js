@@ -1,84 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { AthletePicker } from './AthletePicker';
 import { ChartedSetRow } from './ChartedSetRow';
+import { LocationField } from './LocationField';
 import { SessionTypePicker } from './SessionTypePicker';
 import {
   Banner,
   Button,
-  Chip,
-  ChipGroup,
   IconTile,
   ListRow,
   SectionLabel,
   Sheet,
   SheetContent,
   SheetFooter,
-  TextField,
 } from '../../components';
-import { toggleItem } from '../../domain/arrays';
 import { getAthleteKinds } from '../../domain/athletes';
 import { MAX_SESSION_ATHLETE_COUNT } from '../../domain/sessions';
 import { isTextTooLong, MAX_LOCATION_LENGTH } from '../../domain/text';
-import { selectUnarchivedAthletes } from '../../redux/athleteSelectors';
 import { selectAvailableSetIds } from '../../redux/chartedSetSelectors';
 import { selectRecentLocations } from '../../redux/sessionSelectors';
 import { startSession } from '../../redux/sessionThunks';
-
-function AthletePicker({ athleteIds, onChange }) {
-  const athletes = useSelector(selectUnarchivedAthletes);
-
-  return (
-    <ChipGroup>
-      {athletes.map((athlete) => {
-        const isSelected = athleteIds.includes(athlete.id);
-        return (
-          <Chip
-            key={athlete.id}
-            role="checkbox"
-            athlete={athlete}
-            label={athlete.name}
-            isSelected={isSelected}
-            trailingIcon={isSelected ? 'check' : 'plus'}
-            onPress={() => onChange(toggleItem(athleteIds, athlete.id))}
-          />
-        );
-      })}
-    </ChipGroup>
-  );
-}
-
-function LocationField({ location, recentLocations, onChange }) {
-  const { t } = useTranslation();
-  const suggestions = recentLocations.filter((suggestion) => suggestion !== location.trim());
-
-  return (
-    <>
-      <TextField
-        label={t('startSession.location')}
-        placeholder={t('common.optional')}
-        value={location}
-        errorMessage={
-          isTextTooLong(location, MAX_LOCATION_LENGTH) &&
-          t('inputErrors.textLength', { maxLength: MAX_LOCATION_LENGTH })
-        }
-        returnKeyType="done"
-        selectTextOnFocus
-        onChangeText={onChange}
-      />
-      {suggestions.length > 0 && (
-        <ChipGroup>
-          {suggestions.map((suggestion) => (
-            <Chip key={suggestion} label={suggestion} onPress={() => onChange(suggestion)} />
-          ))}
-        </ChipGroup>
-      )}
-    </>
-  );
-}
 
 function StartSessionForm({ activeAthlete, onDismiss }) {
   const { t } = useTranslation();
@@ -90,6 +35,10 @@ function StartSessionForm({ activeAthlete, onDismiss }) {
   const [location, setLocation] = useState(recentLocations[0] ?? '');
   const [selectedSetId, setSelectedSetId] = useState(null);
 
+  const [locationOffset, setLocationOffset] = useState(0);
+  const scrollViewRef = useRef(null);
+  const locationInputRef = useRef(null);
+
   const canFollowSet = type === 'fg';
   const isSetAvailable = useSelector(
     (state) =>
@@ -98,6 +47,12 @@ function StartSessionForm({ activeAthlete, onDismiss }) {
   const chartedSetId = canFollowSet && isSetAvailable ? selectedSetId : null;
   const isAthleteCountValid =
     athleteIds.length > 0 && athleteIds.length <= MAX_SESSION_ATHLETE_COUNT;
+
+  // The keyboard shrinks the sheet, which can leave the field below its visible part.
+  function revealFocusedLocation() {
+    if (locationInputRef.current?.isFocused())
+      scrollViewRef.current.scrollTo({ y: locationOffset, animated: false });
+  }
 
   async function submitForm({ opensCheckIn }) {
     if (!isAthleteCountValid || isTextTooLong(location, MAX_LOCATION_LENGTH)) return;
@@ -111,16 +66,22 @@ function StartSessionForm({ activeAthlete, onDismiss }) {
 
   return (
     <>
-      <SheetContent>
+      <SheetContent ref={scrollViewRef} onLayout={revealFocusedLocation}>
         <SectionLabel>{t('startSession.charting')}</SectionLabel>
         <SessionTypePicker value={type} onChange={setType} />
         <SectionLabel>{t('athletes.title')}</SectionLabel>
         <AthletePicker athleteIds={athleteIds} onChange={setAthleteIds} />
-        <LocationField
-          location={location}
-          recentLocations={recentLocations}
-          onChange={setLocation}
-        />
+        <View
+          onLayout={({ nativeEvent }) => setLocationOffset(nativeEvent.layout.y)}
+          style={styles.location}
+        >
+          <LocationField
+            inputRef={locationInputRef}
+            location={location}
+            recentLocations={recentLocations}
+            onChange={setLocation}
+          />
+        </View>
         {canFollowSet && (
           <ChartedSetRow
             athleteIds={athleteIds}
@@ -168,5 +129,6 @@ export function StartSessionSheet({ isVisible, activeAthlete, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
+  location: { gap: 12 },
   row: { minHeight: 48, paddingHorizontal: 0, paddingVertical: 0 },
 });

@@ -13,6 +13,7 @@ import {
   ScreenContent,
   ScreenFooter,
   Text,
+  useBackButton,
   useFormatter,
   useSnackbar,
 } from '../../components';
@@ -65,6 +66,8 @@ export function RestoreBackupScreen({ navigation }) {
   // A restore from onboarding removes the screen below this one.
   const closeScreen = () =>
     navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs');
+
+  useBackButton(true, closeScreen);
 
   const isChoosing = step === 'choose' || step === 'reading';
   const isFinished = step === 'done' || step === 'nothingNew';
