@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createDevSettings } from './devSettings';
 import { createFakeServices } from './fakeServices';
+import { createFaultyVideoServices } from './faultyVideoServices';
 import { createSampleSeason } from './sampleData/sampleSeason';
 import { writeRecords } from '../src/redux/persistence';
 
@@ -12,7 +13,11 @@ export function createDevEnvironment(createPlatformServices) {
   const devSettings = createDevSettings();
   const platformServices = createPlatformServices(devSettings);
   const { storage } = platformServices;
-  const services = { ...platformServices, ...createFakeServices(devSettings, storage) };
+  const services = {
+    ...platformServices,
+    ...createFakeServices(devSettings, storage),
+    ...createFaultyVideoServices(platformServices, devSettings),
+  };
 
   async function loadSettings() {
     devSettings.setValues(JSON.parse(await AsyncStorage.getItem(SETTINGS_KEY)));
@@ -22,6 +27,7 @@ export function createDevEnvironment(createPlatformServices) {
   async function eraseData() {
     const keys = await storage.getAllKeys();
     await storage.multiRemove(keys.filter((key) => key !== SETTINGS_KEY));
+    await services.clipFiles.deleteAllFiles();
   }
 
   async function loadRecords(records) {

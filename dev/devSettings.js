@@ -8,6 +8,12 @@ export const DEV_SETTING_OPTIONS = {
   clockOffsetDays: [0, 1, 7, 8, 32, 366],
   storageWrites: ['succeed', 'fail'],
   storageReads: ['succeed', 'fail'],
+  cameraPermission: ['granted', 'denied'],
+  microphonePermission: ['granted', 'denied'],
+  libraryPermission: ['granted', 'denied'],
+  freeSpace: ['actual', 'low', 'full'],
+  recording: ['succeed', 'interrupt', 'noCamera'],
+  compressor: ['succeed', 'fail', 'hang', 'returnInput'],
 };
 
 const DEFAULT_VALUES = Object.fromEntries(

@@ -1,5 +1,9 @@
+import { fakeCloudBackup } from './fakeVideoDevice';
 import { deviceServices } from '../src/services';
 
+// Expo Go lacks the compressor's native module, so clips keep their original file.
+const compressor = { compressVideo: async (uri) => uri };
+
 export function createPlatformServices() {
-  return deviceServices;
+  return { ...deviceServices, cloudBackup: fakeCloudBackup, compressor };
 }

@@ -1,10 +1,11 @@
 import { documentPicker } from './filePicker';
 import { sharing, viewCapture } from './sharing';
 import { storage } from './storage';
+import { videoServices } from './video';
 import { createId } from '../../src/services/createId';
 
 const haptics = { playImpact() {}, playSuccess() {}, playWarning() {} };
 
 export function createPlatformServices() {
-  return { createId, documentPicker, haptics, sharing, storage, viewCapture };
+  return { createId, documentPicker, haptics, sharing, storage, viewCapture, ...videoServices };
 }

@@ -18,3 +18,5 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageCode: 'en', languageTag: 'en-US' }],
 }));
+
+jest.mock('expo-video', () => require('./expoVideoMock'));

@@ -1,5 +1,7 @@
+import { createVideoDevice } from './videoDevice';
 import { createDevSettings } from '../../dev/devSettings';
 import { createFakeServices } from '../../dev/fakeServices';
+import { createFaultyVideoServices } from '../../dev/faultyVideoServices';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { writeRecords } from '../../src/redux/persistence';
 import { createId } from '../../src/services/createId';
@@ -18,6 +20,7 @@ export async function createTestEnvironment({
     subscription: records?.entitlement?.premium ? 'active' : 'none',
     ...settingValues,
   });
+  const videoDevice = createVideoDevice(records?.clips);
   const services = {
     createId,
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn(), playWarning: jest.fn() },
@@ -25,7 +28,9 @@ export async function createTestEnvironment({
     sharing: { shareFile: jest.fn().mockResolvedValue(), shareText: jest.fn().mockResolvedValue() },
     viewCapture: { captureView: jest.fn().mockResolvedValue('file:///cache/card.png') },
     ...createFakeServices(devSettings, storage),
+    ...videoDevice.services,
+    ...createFaultyVideoServices(videoDevice.services, devSettings),
     ...serviceOverrides,
   };
-  return { services, devSettings, storage };
+  return { services, devSettings, storage, videoDevice };
 }
