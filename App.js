@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Provider, useSelector } from 'react-redux';
+import { Provider, useSelector, useStore } from 'react-redux';
 
 import { LocalizationProvider } from './src/components/LocalizationProvider';
 import { SnackbarProvider } from './src/components/Snackbar';
@@ -14,6 +14,7 @@ import { useEntitlementRefresh } from './src/components/useEntitlementRefresh';
 import { ErrorBoundary } from './src/navigation/ErrorBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { StorageAlerts } from './src/navigation/StorageAlerts';
+import { startClipCompression } from './src/redux/clipCompression';
 import { selectLoadStatus } from './src/redux/storageStatusSlice';
 import { loadState } from './src/redux/storageThunks';
 import { createAppStore } from './src/redux/store';
@@ -22,7 +23,9 @@ import { ServicesContext } from './src/services/ServicesContext';
 import { fontAssets } from './src/theme/typography';
 
 function LoadedApp() {
+  const store = useStore();
   useEntitlementRefresh();
+  useEffect(() => startClipCompression(store), [store]);
 
   return (
     <SnackbarProvider>
