@@ -5,13 +5,16 @@ import { useSelector } from 'react-redux';
 
 import { ScreenStoreProvider } from './ScreenStoreProvider';
 import { TabNavigator } from './TabNavigator';
+import { DarkThemeProvider } from '../components/video/DarkThemeProvider';
 import { selectIsOnboarded } from '../redux/athleteSelectors';
 import { selectActiveSessionLog } from '../redux/sessionSelectors';
 import { AboutScreen } from '../screens/AboutScreen';
 import { ArchivedAthletesScreen } from '../screens/ArchivedAthletesScreen';
 import { AthleteFormScreen } from '../screens/AthleteFormScreen';
 import { AthleteProfileScreen } from '../screens/AthleteProfileScreen';
+import { CameraScreen } from '../screens/CameraScreen';
 import { CheckInScreen } from '../screens/CheckInScreen';
+import { CompareScreen } from '../screens/CompareScreen';
 import { LiveSessionScreen } from '../screens/LiveSessionScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -21,6 +24,7 @@ import { RestoreBackupScreen } from '../screens/RestoreBackupScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareCardScreen } from '../screens/ShareCardScreen';
+import { TimeFromVideoScreen } from '../screens/TimeFromVideoScreen';
 
 const Stack = createStackNavigator();
 
@@ -38,6 +42,10 @@ function renderScreenLayout({ children }) {
       <Portal.Host>{children}</Portal.Host>
     </ScreenStoreProvider>
   );
+}
+
+function renderDarkLayout(layoutProps) {
+  return <DarkThemeProvider>{renderScreenLayout(layoutProps)}</DarkThemeProvider>;
 }
 
 // Each tab has a ScreenStoreProvider of its own.
@@ -72,6 +80,13 @@ export function RootNavigator() {
               <Stack.Screen name="AthleteForm" component={AthleteFormScreen} />
               <Stack.Screen name="Paywall" component={PaywallScreen} />
               <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+              <Stack.Screen name="Camera" component={CameraScreen} layout={renderDarkLayout} />
+              <Stack.Screen name="Compare" component={CompareScreen} layout={renderDarkLayout} />
+              <Stack.Screen
+                name="TimeFromVideo"
+                component={TimeFromVideoScreen}
+                layout={renderDarkLayout}
+              />
             </Stack.Group>
           </>
         ) : (

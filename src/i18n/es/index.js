@@ -9,6 +9,7 @@ import review from './review';
 import session from './session';
 import settings from './settings';
 import sharing from './sharing';
+import video from './video';
 
 export default {
   ...athletes,
@@ -22,4 +23,5 @@ export default {
   ...session,
   ...settings,
   ...sharing,
+  ...video,
 };

@@ -10,6 +10,7 @@ import { LastRepRow } from './LastRepRow';
 import { LiveSessionAppBar } from './LiveSessionAppBar';
 import { RepLimitSheet } from './RepLimitSheet';
 import { useSaveRep } from './useSaveRep';
+import { VideoButton } from './VideoButton';
 import { Button, Screen, ScreenFooter, SegmentedControl } from '../../components';
 import { REP_KINDS } from '../../domain/kinds';
 import { selectAthlete } from '../../redux/athleteSelectors';
@@ -74,6 +75,7 @@ function LiveSession({ session, draftRep }) {
           errorMessage={errorMessage}
         />
         <View style={styles.buttons}>
+          <VideoButton draftRep={draftRep} />
           <Button
             label={t('live.saveRep')}
             labelSuffix={hasSeveralAthletes && t('live.forAthlete', { name: athlete.name })}

@@ -1,10 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { RepPager } from './RepPager';
+import { RepVideo, RepVideoButtons } from './RepVideo';
+import { useVideoMenuItems } from './useVideoMenuItems';
 import {
   AppBar,
   AppBarAction,
+  Banner,
   Card,
   ChoiceDialog,
   FigureRow,
@@ -22,6 +26,7 @@ import { createAthleteOption } from '../shared/athleteOptions';
 import { DeleteRepDialog } from '../shared/DeleteRepDialog';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { NoteCard } from '../shared/NoteCard';
+import { useRepVideo } from '../shared/video/useRepVideo';
 
 function RepDetail({ rep, pagedReps, navigation }) {
   const formatter = useFormatter();
@@ -32,6 +37,8 @@ function RepDetail({ rep, pagedReps, navigation }) {
   const { RepDrawing, getRepFigures } = getRepKind(rep.kind);
   const athlete = athletes.find(({ id }) => id === rep.athleteId);
   const repKey = getRepKey(rep);
+  const video = useRepVideo(rep);
+  const videoMenuItems = useVideoMenuItems(video);
 
   const closeDialog = () => setOpenDialog(null);
 
@@ -42,6 +49,7 @@ function RepDetail({ rep, pagedReps, navigation }) {
   }
 
   const menuItems = [
+    ...videoMenuItems,
     athletes.length > 1 && {
       icon: 'account-switch-outline',
       label: t('repDetail.reassign'),
@@ -75,11 +83,14 @@ function RepDetail({ rep, pagedReps, navigation }) {
           </>
         }
       />
+      {video.bannerProps && <Banner {...video.bannerProps} style={styles.banner} />}
       <ScreenContent>
+        {video.clip && <RepVideo key={video.clip.id} rep={rep} clip={video.clip} />}
         <Card>
           <FigureRow figures={getRepFigures(rep, formatter)} />
           <RepDrawing rep={rep} />
         </Card>
+        <RepVideoButtons rep={rep} video={video} />
         <NoteCard
           title={t('common.note')}
           placeholder={t('repDetail.noteHint')}
@@ -92,6 +103,7 @@ function RepDetail({ rep, pagedReps, navigation }) {
         currentRep={rep}
         onSelect={({ id }) => navigation.setParams({ repId: id })}
       />
+      {video.overlays}
       {openDialog === 'delete' && (
         <DeleteRepDialog rep={rep} onConfirm={confirmDelete} onCancel={closeDialog} />
       )}
@@ -121,3 +133,7 @@ export function RepDetailScreen({ navigation, route }) {
 
   return <RepDetail rep={rep} pagedReps={pagedReps} navigation={navigation} />;
 }
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: 0 },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackupRow } from './BackupRow';
 import { ChoiceSettingRow } from './ChoiceSettingRow';
 import { SpreadsheetRow } from './SpreadsheetRow';
+import { VideoStorageRow } from './VideoStorageRow';
 import { AppBar, ListCard, ListRow, Screen, ScreenContent, SectionLabel } from '../../components';
 import { FIELD_MARKINGS } from '../../domain/fieldMarkings';
 import { FREE_REP_LIMIT, MAX_EXTENSION_COUNT, REPS_PER_EXTENSION } from '../../domain/repLimit';
@@ -52,6 +53,7 @@ export function SettingsScreen({ navigation }) {
         </ListCard>
         <SectionLabel>{t('settings.data')}</SectionLabel>
         <ListCard>
+          <VideoStorageRow />
           <BackupRow />
           <ListRow
             icon="tray-arrow-down"

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useAppStateChange } from './useAppStateChange';
+import { getFrameIndex } from '../../domain/clipTimeline';
+
+const PLAYBACK_RATES = [1, 0.5, 0.25];
+
+// The state behind one set of controls. A native seek is asynchronous, so the position is kept here
+// and never read back from a paused player. seekCount tells the players that the position was set.
+export function usePlayback(timeline, initialPositionSec = 0) {
+  const { frameRate, firstFrameIndex, lastFrameIndex } = timeline;
+  const [{ positionSec, seekCount }, setPosition] = useState({
+    positionSec: initialPositionSec,
+    seekCount: 0,
+  });
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [isLooping, setIsLooping] = useState(false);
+  const [rateIndex, setRateIndex] = useState(0);
+  const frameIndex = getFrameIndex(timeline, positionSec);
+
+  const pause = () => setIsPlaying(false);
+  useAppStateChange('background', pause);
+  if (!useIsFocused() && isPlaying) pause();
+
+  function updateFrameIndex(getNewIndex) {
+    setPosition((position) => ({
+      positionSec: getNewIndex(getFrameIndex(timeline, position.positionSec)) / frameRate,
+      seekCount: position.seekCount + 1,
+    }));
+  }
+
+  function seekToFrame(newIndex) {
+    pause();
+    updateFrameIndex(() => newIndex);
+  }
+
+  function stepFrames(frameCount) {
+    pause();
+    updateFrameIndex((index) => index + frameCount);
+  }
+
+  const rewind = () => updateFrameIndex(() => firstFrameIndex);
+
+  function togglePlaying() {
+    if (!isPlaying && frameIndex === lastFrameIndex) rewind();
+    setIsPlaying(!isPlaying);
+  }
+
+  return {
+    timeline,
+    frameIndex,
+    positionSec: frameIndex / frameRate,
+    seekCount,
+    isPlaying,
+    isLooping,
+    rate: PLAYBACK_RATES[rateIndex],
+    pause,
+    seekToFrame,
+    stepFrames,
+    togglePlaying,
+    toggleLooping: () => setIsLooping(!isLooping),
+    cycleRate: () => setRateIndex((rateIndex + 1) % PLAYBACK_RATES.length),
+    reportPosition: (newPositionSec) =>
+      setPosition((position) => ({ ...position, positionSec: newPositionSec })),
+    reportEnd: () => (isLooping ? rewind() : seekToFrame(lastFrameIndex)),
+  };
+}
