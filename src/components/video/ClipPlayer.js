@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DarkThemeProvider } from './DarkThemeProvider';
@@ -9,6 +8,7 @@ import { RotatedView } from './RotatedView';
 import { TrackVideo } from './TrackVideo';
 import { isPortraitClip } from '../../domain/clips';
 import { darkTheme } from '../../theme';
+import { ModalPortal } from '../ModalPortal';
 import { useBackButton } from '../useBackButton';
 
 function Tracks({ playback, renderCaption }) {
@@ -37,11 +37,11 @@ function FullScreenView({ isRotated, children }) {
 
   return (
     <DarkThemeProvider>
-      <Portal>
+      <ModalPortal>
         <View aria-modal role="dialog" style={[StyleSheet.absoluteFill, containerStyle]}>
           {isRotated ? <RotatedView>{children}</RotatedView> : children}
         </View>
-      </Portal>
+      </ModalPortal>
     </DarkThemeProvider>
   );
 }
