@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -14,7 +16,8 @@ const TONES = {
 };
 
 // actions is [{ label, onPress }].
-export function Banner({ message, tone = 'error', actions = [], style }) {
+export function Banner({ message, tone = 'error', actions = [], onClose, style }) {
+  const { t } = useTranslation();
   const { background, icon, iconColor } = TONES[tone];
   useAnnouncement(message);
 
@@ -25,6 +28,15 @@ export function Banner({ message, tone = 'error', actions = [], style }) {
         <Text role="alert" isCompact style={styles.message}>
           {message}
         </Text>
+        {onClose && (
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color="text"
+            onPress={onClose}
+            style={styles.closeButton}
+          />
+        )}
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
@@ -41,6 +53,7 @@ const styles = StyleSheet.create({
   banner: { gap: 0, padding: 12 },
   messageRow: { flexDirection: 'row', gap: 10 },
   message: { flex: 1 },
+  closeButton: { margin: -12, marginLeft: -8 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,18 +1,37 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-// The state setter of the enclosing Screen's count of open sheets and dialogs.
-export const ModalCountContext = createContext(null);
+const SetModalCountContext = createContext(null);
 
-// A Portal that hides its screen from screen readers while it is open. Android has no modal flag.
+// Draws the sheets and dialogs of children above them, and meanwhile hides children from screen
+// readers. Android has no modal flag that would do so.
+export function ModalHost({ children }) {
+  const [modalCount, setModalCount] = useState(0);
+
+  return (
+    <SetModalCountContext value={setModalCount}>
+      <Portal.Host>
+        <View aria-hidden={modalCount > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+    </SetModalCountContext>
+  );
+}
+
 export function ModalPortal({ isOpen = true, children }) {
-  const setModalCount = useContext(ModalCountContext);
+  const setModalCount = useContext(SetModalCountContext);
 
   useEffect(() => {
-    if (!isOpen || !setModalCount) return undefined;
+    if (!isOpen) return undefined;
     setModalCount((count) => count + 1);
     return () => setModalCount((count) => count - 1);
   }, [isOpen, setModalCount]);
 
   return <Portal>{children}</Portal>;
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

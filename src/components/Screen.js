@@ -1,28 +1,17 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_GAP, SCREEN_PADDING } from '../theme/metrics';
-import { ModalCountContext } from './ModalPortal';
 
 // Keeps a focused field and its error text above the footer, which moves up with the keyboard.
 const FOCUSED_FIELD_OFFSET = 128;
 
 export function Screen({ children }) {
   const { colors } = useTheme();
-  const [modalCount, setModalCount] = useState(0);
 
-  return (
-    <View
-      aria-hidden={modalCount > 0}
-      collapsable={false}
-      style={[styles.screen, { backgroundColor: colors.background }]}
-    >
-      <ModalCountContext value={setModalCount}>{children}</ModalCountContext>
-    </View>
-  );
+  return <View style={[styles.screen, { backgroundColor: colors.background }]}>{children}</View>;
 }
 
 // The contentContainerStyle of a screen's list.

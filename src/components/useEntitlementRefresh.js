@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { useAppStateChange } from './useAppStateChange';
 import { refreshEntitlement } from '../redux/premiumThunks';
 import { useServices } from '../services/ServicesContext';
 
@@ -9,23 +9,15 @@ import { useServices } from '../services/ServicesContext';
 export function useEntitlementRefresh() {
   const dispatch = useDispatch();
   const { connectivity } = useServices();
+  useAppStateChange('active', () => dispatch(refreshEntitlement()));
 
   useEffect(() => {
     dispatch(refreshEntitlement());
 
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') dispatch(refreshEntitlement());
-    });
-
     let wasConnected = true;
-    const unsubscribeFromConnectivity = connectivity.subscribe((isConnected) => {
+    return connectivity.subscribe((isConnected) => {
       if (isConnected && !wasConnected) dispatch(refreshEntitlement());
       wasConnected = isConnected;
     });
-
-    return () => {
-      appStateSubscription.remove();
-      unsubscribeFromConnectivity();
-    };
   }, [connectivity, dispatch]);
 }

@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
 import { ScreenStoreProvider } from './ScreenStoreProvider';
 import { TabNavigator } from './TabNavigator';
 import { DarkThemeProvider } from '../components/video/DarkThemeProvider';
+import { ModalHost } from '../components/ModalPortal';
 import { selectIsOnboarded } from '../redux/athleteSelectors';
 import { selectActiveSessionLog } from '../redux/sessionSelectors';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -39,7 +40,7 @@ const RESUMED_SESSION_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Li
 function renderScreenLayout({ children }) {
   return (
     <ScreenStoreProvider>
-      <Portal.Host>{children}</Portal.Host>
+      <ModalHost>{children}</ModalHost>
     </ScreenStoreProvider>
   );
 }
@@ -50,7 +51,7 @@ function renderDarkLayout(layoutProps) {
 
 // Each tab has a ScreenStoreProvider of its own.
 function renderTabsLayout({ children }) {
-  return <Portal.Host>{children}</Portal.Host>;
+  return <ModalHost>{children}</ModalHost>;
 }
 
 export function RootNavigator() {

@@ -1,8 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useRef, useState } from 'react';
 
 import { roundTime } from '../../domain/timing';
 import { useServices } from '../../services/ServicesContext';
+import { useAppStateChange } from '../useAppStateChange';
 
 // touchMs is the OS time of a touch-down, which a busy JavaScript thread does not affect. A screen
 // reader's press has none; then both ends use performanceMs, because the two clocks differ.
@@ -23,12 +23,7 @@ export function useStopwatch({ canStart, onStop }) {
     setStartedAtMs(start?.performanceMs ?? null);
   }
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') setStart(null);
-    });
-    return () => subscription.remove();
-  }, []);
+  useAppStateChange('background', () => setStart(null));
 
   function toggleRun(touchMs) {
     const start = startRef.current;

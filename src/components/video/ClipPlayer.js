@@ -38,7 +38,7 @@ function FullScreenView({ isRotated, children }) {
   return (
     <DarkThemeProvider>
       <ModalPortal>
-        <View aria-modal role="dialog" style={[StyleSheet.absoluteFill, containerStyle]}>
+        <View role="dialog" style={[StyleSheet.absoluteFill, containerStyle]}>
           {isRotated ? <RotatedView>{children}</RotatedView> : children}
         </View>
       </ModalPortal>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useAppStateChange } from './useAppStateChange';
+import { useAppStateChange } from '../useAppStateChange';
 import { getFrameIndex } from '../../domain/clipTimeline';
 
 const PLAYBACK_RATES = [1, 0.5, 0.25];

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useAppStateChange } from '../../components/video/useAppStateChange';
+import { useAppStateChange } from '../../components';
 import { MAX_CLIP_DURATION_SEC } from '../../domain/clips';
 import { addClip, diagnoseClipFailure, discardTemporaryFile } from '../../redux/clipThunks';
 import { selectSettings } from '../../redux/settingsSlice';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Banner, Button, IconTile, ListRow, Sheet, SheetContent, Text } from '../../../components';
-import { useAppStateChange } from '../../../components/video/useAppStateChange';
+import { useAppStateChange } from '../../../components';
 import { MAX_CLIP_DURATION_SEC } from '../../../domain/clips';
 import { getRepKey } from '../../../domain/reps';
 import { useServices } from '../../../services/ServicesContext';

@@ -26,7 +26,6 @@ function useFailureBanner({ failure, clearFailure, recordMutedVideo }) {
   const { code, durationSec = 0 } = failure;
   const isPermissionDenied = code === 'cameraDenied' || code === 'microphoneDenied';
   const actions = [
-    { label: t('common.close'), onPress: clearFailure },
     code === 'microphoneDenied' && { label: t('video.recordMuted'), onPress: recordMutedVideo },
     isPermissionDenied && { label: t('video.openSettings'), onPress: openSettings },
   ];
@@ -38,6 +37,7 @@ function useFailureBanner({ failure, clearFailure, recordMutedVideo }) {
       maxDurationSec: MAX_CLIP_DURATION_SEC,
     }),
     actions: actions.filter(Boolean),
+    onClose: clearFailure,
   };
 }
 
