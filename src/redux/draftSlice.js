@@ -18,6 +18,10 @@ export const draftSlice = createSlice({
     draftDefaultsStored(state) {
       state.defaultsByAthleteId[state.rep.athleteId] = getDraftDefaults(state.rep);
     },
+    // Unlike repUpdated, this leaves alone the saved rep that has the draft's id during its write.
+    draftChanged(state, { payload: changes }) {
+      Object.assign(state.rep, changes);
+    },
     draftStarted(state, { payload: draftRep }) {
       state.rep = draftRep;
       state.clip = null;
@@ -37,7 +41,7 @@ export const draftSlice = createSlice({
       }),
 });
 
-export const { draftDefaultsStored, draftStarted, draftCleared } = draftSlice.actions;
+export const { draftChanged, draftDefaultsStored, draftStarted, draftCleared } = draftSlice.actions;
 
 export const selectDraftRep = (state) => state.draft.rep;
 export const selectDraftClip = (state) => state.draft.clip;

@@ -1,8 +1,8 @@
 // Thunks that change the draft rep in memory. Their callers commit the state.
-import { repUpdated } from './actions';
 import { selectActiveAthlete, selectAthlete } from './athleteSelectors';
 import { selectNextSetPosition } from './chartedSetSelectors';
 import {
+  draftChanged,
   draftCleared,
   draftDefaultsStored,
   draftStarted,
@@ -16,9 +16,8 @@ import { selectActiveSessionLog, selectUnarchivedSessionAthletes } from './sessi
 import { createDraftRep, getInitialDraftDefaults, hasOutcome } from '../domain/draftRep';
 import { getNextAthleteId } from '../domain/sessions';
 
-export const changeDraft = (changes) => (dispatch, getState) => {
-  const { id: repId, sessionId } = selectDraftRep(getState());
-  dispatch(repUpdated({ sessionId, repId, changes }));
+export const changeDraft = (changes) => (dispatch) => {
+  dispatch(draftChanged(changes));
 };
 
 // Replaces the draft with an empty one that has the athlete's own defaults.
@@ -51,13 +50,18 @@ function selectSwitcherAthleteIds(state, sessionId) {
   return selectUnarchivedSessionAthletes(state, sessionId).map((athlete) => athlete.id);
 }
 
+// Replaces a draft whose rep is saved. An athlete chosen during the write overrides the rotation.
 export const startNextDraft = () => (dispatch, getState) => {
-  const { session } = selectActiveSessionLog(getState());
-  const { athleteId } = selectDraftRep(getState());
+  const { session, reps } = selectActiveSessionLog(getState());
+  const { id: repId, athleteId } = selectDraftRep(getState());
+  const savedAthleteId = reps.find((rep) => rep.id === repId)?.athleteId ?? athleteId;
+  const isAthleteSwitched = athleteId !== savedAthleteId;
+  // The draft's defaults belong to the athlete of the saved rep.
+  if (isAthleteSwitched) dispatch(changeDraft({ athleteId: savedAthleteId }));
+
   const athleteIds = selectSwitcherAthleteIds(getState(), session.id);
-  dispatch(
-    startDraft(session.rotatesAthletes ? getNextAthleteId(athleteIds, athleteId) : athleteId),
-  );
+  const isRotating = session.rotatesAthletes && !isAthleteSwitched;
+  dispatch(startDraft(isRotating ? getNextAthleteId(athleteIds, athleteId) : athleteId));
 };
 
 // Moves an empty draft to the athlete's next field position after their rep count changed.
