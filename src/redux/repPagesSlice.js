@@ -1,7 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
 import { allClipsRemoved, recordsAdded, recordsPurged, repClipSet, repUpdated } from './actions';
-import { MAX_REPS_PER_PAGE } from './persistence/repPages';
+import { MAX_REPS_PER_PAGE, omitReps } from './persistence/repPages';
 
 function findRep(state, { sessionId, repId }) {
   for (const page of state[sessionId] ?? []) {
@@ -9,19 +9,6 @@ function findRep(state, { sessionId, repId }) {
     if (rep) return { page, rep };
   }
   return null;
-}
-
-// Returns pages without the matching reps and their clips. An unaffected page keeps its reference,
-// so its row is not written again.
-function omitReps(pages, isRemoved) {
-  return pages
-    .map((page) => {
-      if (!page.reps.some(isRemoved)) return page;
-      const reps = page.reps.filter((rep) => !isRemoved(rep));
-      const clips = page.clips.filter((clip) => reps.some((rep) => rep.id === clip.repId));
-      return { ...page, reps, clips };
-    })
-    .filter((page) => page.reps.length > 0);
 }
 
 // State: { [sessionId]: [{ id, sessionId, reps, clips }] }.

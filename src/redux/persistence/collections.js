@@ -1,7 +1,9 @@
 // A collection maps one top-level state key to storage rows:
 //   getRows(slice) returns the row values, getRowId(value) the id of one,
 //   createSlice(values) is the inverse of getRows, and isValid(value) checks a row's structure.
-import { group } from 'd3-array';
+import { rollup } from 'd3-array';
+
+import { omitDuplicateReps } from './repPages';
 
 function isRecord(value) {
   return typeof value?.id === 'string';
@@ -36,7 +38,8 @@ const repPagesCollection = {
   getRowId: (page) => page.id,
   isValid: (page) => isRecord(page) && isRecordList(page.reps) && isRecordList(page.clips),
   getRows: (slice) => Object.values(slice).flat(),
-  createSlice: (pages) => Object.fromEntries(group(pages, (page) => page.sessionId)),
+  createSlice: (pages) =>
+    Object.fromEntries(rollup(pages, omitDuplicateReps, (page) => page.sessionId)),
 };
 
 // Rows are written in this order and removed in the reverse order, so that a kill between two

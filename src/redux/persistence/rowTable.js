@@ -27,6 +27,8 @@ export function createRowTable(storage, collection) {
     const keys = allKeys.filter((key) => key.startsWith(keyPrefix)).sort();
     for (const keyChunk of splitIntoChunks(keys, ROWS_PER_CALL)) {
       for (const [key, text] of await storage.multiGet(keyChunk)) {
+        // iOS deletes a row's file before its key, so a kill can leave a key without a value.
+        if (text === null) continue;
         const rowId = key.slice(keyPrefix.length);
         const value = parseRow(text);
         if (value === null) unreadableIds.add(rowId);
