@@ -6,8 +6,9 @@ import { splitIntoChunks } from '../domain/arrays';
 import { createRepPages } from './persistence/repPages';
 import { purgeDeletedRecords } from './purgeThunks';
 import { selectSessionLogs } from './sessionSelectors';
+import { reconcileActiveSession } from './sessionThunks';
 import { selectSettings, updateSettings } from './settingsSlice';
-import { parseBackup, validateBackupSize } from '../domain/backup/parseBackup';
+import { BackupError, parseBackup, validateBackupSize } from '../domain/backup/parseBackup';
 import { planRestore } from '../domain/backup/planRestore';
 import { serializeBackup } from '../domain/backup/serializeBackup';
 import { createTimestamp, getLocalDate } from '../domain/dates';
@@ -47,7 +48,8 @@ export const prepareRestore = (document) => async (dispatch, getState) => {
   validateBackupSize(document.sizeBytes);
   const backup = parseBackup(await document.readText());
   // A record that only awaits its purge must count as absent.
-  await dispatch(purgeDeletedRecords());
+  const isPurged = await dispatch(purgeDeletedRecords());
+  if (!isPurged) throw new BackupError('writeFailed');
   return planRestore(backup, selectStoredRecords(getState()));
 };
 
@@ -57,6 +59,8 @@ export const applyRestorePlan =
   ({ athletes, sessionAdditions }, onProgress) =>
   async (dispatch, getState, { createId }) => {
     dispatch(recordsAdded({ athletes, sessions: [], checkIns: [], repPages: [] }));
+    // Replacing an unreadable athlete can reveal an active session.
+    dispatch(reconcileActiveSession());
     const restoredRole = selectIsCoachMode(getState()) ? 'coach' : 'specialist';
     const areAthletesStored = await dispatch(
       updateSettings({ role: selectSettings(getState()).role ?? restoredRole }),

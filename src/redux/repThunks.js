@@ -3,7 +3,7 @@ import { commitState } from './commitThunks';
 import { syncChartedSetPosition } from './draftThunks';
 import { commitAndDeleteFiles, queueFileDeletions } from './fileDeletionThunks';
 import { repRemoved } from './repPagesSlice';
-import { selectClipEntries, selectRepClip } from './repSelectors';
+import { selectClipEntries, selectRep, selectRepClip } from './repSelectors';
 
 export const updateRep = (repKey, changes) => (dispatch) => {
   dispatch(repUpdated({ ...repKey, changes }));
@@ -24,7 +24,9 @@ export const setRepClip = (repKey, clip) => (dispatch, getState) => {
   const previousClip = selectRepClip(getState(), repKey);
   if (previousClip && previousClip.fileUri !== clip?.fileUri)
     dispatch(queueFileDeletions([previousClip]));
-  dispatch(repClipSet({ ...repKey, clip }));
+  // The rep can be deleted while its clip is being stored or compressed.
+  if (selectRep(getState(), repKey)) dispatch(repClipSet({ ...repKey, clip }));
+  else if (clip) dispatch(queueFileDeletions([clip]));
   return dispatch(commitAndDeleteFiles());
 };
 

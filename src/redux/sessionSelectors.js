@@ -65,11 +65,14 @@ const selectActiveSessionIds = createSelector([selectSortedSessionRows], (rows) 
   rows.filter((row) => row.session.status === 'active').map((row) => row.session.id),
 );
 
-// A hidden session can still have the status 'active', so there can be several candidates.
-export function selectActiveSessionLog(state) {
-  const logs = selectActiveSessionIds(state).map((sessionId) => selectSessionLog(state, sessionId));
-  return logs.find((log) => log !== null) ?? null;
+// The visible sessions with the status 'active', newest first. reconcileActiveSession leaves one.
+export function selectActiveSessionLogs(state) {
+  return selectActiveSessionIds(state)
+    .map((sessionId) => selectSessionLog(state, sessionId))
+    .filter((log) => log !== null);
 }
+
+export const selectActiveSessionLog = (state) => selectActiveSessionLogs(state)[0] ?? null;
 
 // In the order of session.athleteIds, archived athletes included.
 export const selectSessionAthletes = createSelector(

@@ -4,7 +4,7 @@ import { reconcileDraft } from './draftThunks';
 import { selectEntitlement } from './entitlementSlice';
 import { commitAndDeleteFiles } from './fileDeletionThunks';
 import { purgeDeletedRecords } from './purgeThunks';
-import { selectActiveSessionLog } from './sessionSelectors';
+import { selectActiveSessionLog, selectActiveSessionLogs } from './sessionSelectors';
 import {
   checkInRemoved,
   checkInSaved,
@@ -16,6 +16,7 @@ import { updateSettings } from './settingsSlice';
 import { createTimestamp } from '../domain/dates';
 import { isPremiumActive } from '../domain/entitlement';
 import { getRepLimit } from '../domain/repLimit';
+import { getLastActivityTime } from '../domain/sessions';
 
 // Resolves to the id of the active session. If one is already active, no session is added.
 export const startSession =
@@ -58,6 +59,16 @@ export const endSession =
     dispatch(reconcileDraft());
     return dispatch(commitAndDeleteFiles());
   };
+
+// An older session is still active if the write of its end failed, or if it was hidden under an
+// unreadable row when the next one started. Changes memory only: the caller commits.
+export const reconcileActiveSession = () => (dispatch, getState) => {
+  for (const { session, reps } of selectActiveSessionLogs(getState()).slice(1)) {
+    const changes = { status: 'completed', endedAt: getLastActivityTime(session, reps) };
+    dispatch(sessionUpdated({ sessionId: session.id, changes }));
+  }
+  dispatch(reconcileDraft());
+};
 
 export const deleteSession = (sessionId) => (dispatch) => {
   dispatch(sessionDeleted(sessionId));

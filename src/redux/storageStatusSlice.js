@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { draftCleared } from './draftSlice';
+
 // Not persisted.
 export const storageStatusSlice = createSlice({
   name: 'storageStatus',
@@ -22,12 +24,17 @@ export const storageStatusSlice = createSlice({
       state.unreadableRowCount = 0;
     },
     writeFailed(state, { payload: failedWrite }) {
-      state.failedWrite = failedWrite;
+      // The retry of a rep also stores every other change, but not the reverse.
+      if (state.failedWrite !== 'rep') state.failedWrite = failedWrite;
     },
     writeSucceeded(state) {
       state.failedWrite = null;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(draftCleared, (state) => {
+      if (state.failedWrite === 'rep') state.failedWrite = 'change';
+    }),
 });
 
 export const {

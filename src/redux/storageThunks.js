@@ -1,5 +1,6 @@
 import { saveDraftRep } from './liveSessionThunks';
 import { purgeDeletedRecords } from './purgeThunks';
+import { reconcileActiveSession } from './sessionThunks';
 import {
   loadFailed,
   loadSucceeded,
@@ -19,7 +20,8 @@ export const loadState =
       dispatch(loadFailed());
       return;
     }
-    // The purge reconciles the draft synchronously. Screens do not have to wait for its writes.
+    dispatch(reconcileActiveSession());
+    // Screens do not have to wait for the writes of the purge.
     const purgeResult = dispatch(purgeDeletedRecords());
     dispatch(loadSucceeded(unreadableRowCount));
     await purgeResult;
