@@ -1,4 +1,4 @@
-import { group } from 'd3-array';
+import { groupItems } from './grouping';
 
 // A category is the largest set of one athlete's reps that an average may pool: the rep kind, with
 // snaps split by snapKind.
@@ -11,7 +11,7 @@ export function getRepCategory(rep) {
 
 // Returns { category, kind, reps } for each category that has reps, in the order of CATEGORIES.
 export function groupRepsByCategory(reps) {
-  const repsByCategory = group(reps, getRepCategory);
+  const repsByCategory = groupItems(reps, getRepCategory);
   return CATEGORIES.filter((category) => repsByCategory.has(category)).map((category) => {
     const categoryReps = repsByCategory.get(category);
     return { category, kind: categoryReps[0].kind, reps: categoryReps };

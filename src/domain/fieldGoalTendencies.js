@@ -1,5 +1,6 @@
-import { greatest, group } from 'd3-array';
+import { greatest } from 'd3-array';
 
+import { groupItems } from './grouping';
 import {
   computeMakeRate,
   DISTANCE_BANDS,
@@ -12,10 +13,11 @@ import { computeSplit, getRecordedValues } from './statistics';
 export const MIN_PATTERN_MISS_COUNT = 8;
 const MIN_PATTERN_PERCENTAGE = 75;
 
-const getBandId = (rep) => getDistanceBandId(rep.yardLine);
+const bandIdsByYardLine = {};
+const getBandId = ({ yardLine }) => (bandIdsByYardLine[yardLine] ??= getDistanceBandId(yardLine));
 
 export function computeRatesByBand(reps) {
-  const repsByBand = group(reps, getBandId);
+  const repsByBand = groupItems(reps, getBandId);
   return DISTANCE_BANDS.map(({ id }) => ({
     bandId: id,
     ...computeMakeRate(repsByBand.get(id) ?? []),
@@ -24,13 +26,14 @@ export function computeRatesByBand(reps) {
 
 // Returns one cell per band and hash. Kicks without a hash are in no cell.
 export function computeRatesByBandAndHash(reps) {
-  const repsByBandAndHash = group(reps, getBandId, (rep) => rep.hash);
-  return DISTANCE_BANDS.flatMap(({ id }) =>
-    HASHES.map((hash) => {
-      const cellReps = repsByBandAndHash.get(id)?.get(hash) ?? [];
+  const repsByBand = groupItems(reps, getBandId);
+  return DISTANCE_BANDS.flatMap(({ id }) => {
+    const repsByHash = groupItems(repsByBand.get(id) ?? [], (rep) => rep.hash);
+    return HASHES.map((hash) => {
+      const cellReps = repsByHash.get(hash) ?? [];
       return { bandId: id, hash, reps: cellReps, ...computeMakeRate(cellReps) };
-    }),
-  );
+    });
+  });
 }
 
 function findDominantDirection(misses, hash) {

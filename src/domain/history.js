@@ -1,8 +1,7 @@
-import { group, merge } from 'd3-array';
-
 import { splitIntoChunks } from './arrays';
 import { groupRepsByCategory } from './categories';
 import { filterLogsByDateRange } from './dates';
+import { concatArrays, groupItems } from './grouping';
 import { getKindRules } from './kinds';
 
 const MAX_TREND_POINT_COUNT = 40;
@@ -43,8 +42,8 @@ export function filterHistory(
 
 // Returns { category, kind, reps, athleteGroups: [{ athlete, reps }] } for each category with reps.
 export function groupHistory(logs, athletes) {
-  return groupRepsByCategory(merge(logs.map((log) => log.reps))).map((categoryGroup) => {
-    const repsByAthleteId = group(categoryGroup.reps, (rep) => rep.athleteId);
+  return groupRepsByCategory(concatArrays(logs.map((log) => log.reps))).map((categoryGroup) => {
+    const repsByAthleteId = groupItems(categoryGroup.reps, (rep) => rep.athleteId);
     const athleteGroups = athletes
       .filter(({ id }) => repsByAthleteId.has(id))
       .map((athlete) => ({ athlete, reps: repsByAthleteId.get(athlete.id) }));
@@ -63,7 +62,7 @@ export function computeTrend(logs, { kind, reps, athleteGroups }) {
 
   const series = athleteGroups.map(({ athlete, reps: athleteReps }) => {
     const { computeTrendValue } = getKindRules(kind);
-    const repsBySessionId = group(athleteReps, (rep) => rep.sessionId);
+    const repsBySessionId = groupItems(athleteReps, (rep) => rep.sessionId);
     const points = sessionGroups
       .map((sessionGroup, index) => {
         const pointLogs = sessionGroup
@@ -72,7 +71,7 @@ export function computeTrend(logs, { kind, reps, athleteGroups }) {
         return {
           index,
           logs: pointLogs,
-          value: computeTrendValue(merge(pointLogs.map((log) => log.reps))),
+          value: computeTrendValue(concatArrays(pointLogs.map((log) => log.reps))),
         };
       })
       .filter((point) => point.logs.length > 0);

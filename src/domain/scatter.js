@@ -1,4 +1,6 @@
-import { extent, group } from 'd3-array';
+import { extent } from 'd3-array';
+
+import { groupItems } from './grouping';
 
 const BINS_PER_AXIS = 40;
 
@@ -13,7 +15,7 @@ export function computeScatterDots(allReps) {
   const reps = allReps.filter((rep) => rep.distance !== null && rep.hangtime !== null);
   const getDistanceBin = createBinner(extent(reps, (rep) => rep.distance));
   const getHangtimeBin = createBinner(extent(reps, (rep) => rep.hangtime));
-  const repsByBin = group(
+  const repsByBin = groupItems(
     reps,
     (rep) => getDistanceBin(rep.distance) * BINS_PER_AXIS + getHangtimeBin(rep.hangtime),
   );

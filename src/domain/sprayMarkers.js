@@ -1,9 +1,11 @@
-import { groups, sort } from 'd3-array';
+import { sort } from 'd3-array';
+
+import { groupItems } from './grouping';
 
 function mergeNearbySpots(reps, minSpacingYards) {
   const markers = [];
   const spots = sort(
-    groups(reps, (rep) => rep.yardLine),
+    groupItems(reps, (rep) => rep.yardLine),
     ([yardLine]) => yardLine,
   );
 
@@ -23,7 +25,7 @@ function mergeNearbySpots(reps, minSpacingYards) {
 // Kicks from one spot share a marker, and so do spots whose markers would hide each other because
 // they are less than minSpacingYards apart. A kick without a hash is drawn in the middle.
 export function computeSprayMarkers(reps, minSpacingYards) {
-  return groups(reps, (rep) => rep.hash ?? 'M').flatMap(([hash, hashReps]) =>
+  return [...groupItems(reps, (rep) => rep.hash ?? 'M')].flatMap(([hash, hashReps]) =>
     mergeNearbySpots(hashReps, minSpacingYards).map((marker) => ({
       ...marker,
       id: `${hash}${marker.minYardLine}`,
