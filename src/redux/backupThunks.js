@@ -37,9 +37,7 @@ function selectStoredRecords(state) {
   return {
     athletes: Object.values(state.athletes).map((row) => row.athlete),
     sessionLogs: Object.values(state.sessions),
-    reps: Object.values(state.repPages)
-      .flat()
-      .flatMap((page) => page.reps),
+    reps: state.repPages.flatMap((page) => page.reps),
   };
 }
 

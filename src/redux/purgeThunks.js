@@ -15,14 +15,12 @@ function selectPurgeTargets(state) {
 
 function selectPurgedClips(state, { athleteIds, sessionIds }) {
   const purgedSessionIds = new Set(sessionIds);
-  return Object.values(state.repPages)
-    .flat()
-    .flatMap(({ sessionId, reps, clips }) => {
-      if (purgedSessionIds.has(sessionId)) return clips;
-      return clips.filter((clip) =>
-        reps.some((rep) => rep.id === clip.repId && athleteIds.includes(rep.athleteId)),
-      );
-    });
+  return state.repPages.flatMap(({ sessionId, reps, clips }) => {
+    if (purgedSessionIds.has(sessionId)) return clips;
+    return clips.filter((clip) =>
+      reps.some((rep) => rep.id === clip.repId && athleteIds.includes(rep.athleteId)),
+    );
+  });
 }
 
 // Removing an athlete or a session changes many rows. Its tombstone is stored first, so that a purge

@@ -3,35 +3,42 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import { allClipsRemoved, recordsAdded, recordsPurged, repClipSet, repUpdated } from './actions';
 import { MAX_REPS_PER_PAGE, omitReps } from './persistence/repPages';
 
-function findRep(state, { sessionId, repId }) {
-  for (const page of state[sessionId] ?? []) {
-    const rep = page.reps.find(({ id }) => id === repId);
-    if (rep) return { page, rep };
-  }
-  return null;
+// Searches the original state, because Immer creates a proxy for every page read from the draft.
+function findPage(state, sessionId, isMatch) {
+  const index = original(state).findLastIndex(
+    (page) => page.sessionId === sessionId && isMatch(page),
+  );
+  return index === -1 ? null : state[index];
 }
 
-// State: { [sessionId]: [{ id, sessionId, reps, clips }] }.
+function findRep(state, { sessionId, repId }) {
+  const isRep = ({ id }) => id === repId;
+  const page = findPage(state, sessionId, ({ reps }) => reps.some(isRep));
+  return page && { page, rep: page.reps.find(isRep) };
+}
+
+// State: [{ id, sessionId, reps, clips }], in no order. Every save copies this slice, and copying an
+// object with one key per session takes milliseconds in a long history.
 export const repPagesSlice = createSlice({
   name: 'repPages',
-  initialState: {},
+  initialState: [],
   reducers: {
     // newPageId is used only when every page of the session is full.
     repAdded(state, { payload: { rep, clip, newPageId } }) {
       const { sessionId } = rep;
       const clips = clip ? [clip] : [];
-      state[sessionId] ??= [];
-      const page = state[sessionId].find(({ reps }) => reps.length < MAX_REPS_PER_PAGE);
+      const page = findPage(state, sessionId, ({ reps }) => reps.length < MAX_REPS_PER_PAGE);
       if (page) {
         page.reps.push(rep);
         page.clips.push(...clips);
       } else {
-        state[sessionId].push({ id: newPageId, sessionId, reps: [rep], clips });
+        state.push({ id: newPageId, sessionId, reps: [rep], clips });
       }
     },
-    repRemoved(state, { payload: { sessionId, repId } }) {
-      state[sessionId] = omitReps(original(state)[sessionId] ?? [], (rep) => rep.id === repId);
-    },
+    repRemoved: (state, { payload: { sessionId, repId } }) =>
+      original(state).flatMap((page) =>
+        page.sessionId === sessionId ? omitReps(page, (rep) => rep.id === repId) : page,
+      ),
   },
   extraReducers: (builder) =>
     builder
@@ -47,25 +54,18 @@ export const repPagesSlice = createSlice({
         if (payload.clip) match.page.clips.push(payload.clip);
       })
       .addCase(allClipsRemoved, (state) => {
-        for (const page of Object.values(state).flat()) {
+        for (const page of state) {
           if (page.clips.length === 0) continue;
           page.clips = [];
           for (const rep of page.reps) rep.videoId = null;
         }
       })
-      .addCase(recordsAdded, (state, { payload: { repPages } }) => {
-        for (const page of repPages) {
-          state[page.sessionId] ??= [];
-          state[page.sessionId].push(page);
-        }
-      })
+      .addCase(recordsAdded, (state, { payload: { repPages } }) => original(state).concat(repPages))
       .addCase(recordsPurged, (state, { payload: { athleteIds, sessionIds } }) => {
-        if (athleteIds.length > 0) {
-          for (const [sessionId, pages] of Object.entries(original(state))) {
-            state[sessionId] = omitReps(pages, (rep) => athleteIds.includes(rep.athleteId));
-          }
-        }
-        for (const sessionId of sessionIds) delete state[sessionId];
+        const purgedSessionIds = new Set(sessionIds);
+        const pages = original(state).filter((page) => !purgedSessionIds.has(page.sessionId));
+        if (athleteIds.length === 0) return pages;
+        return pages.flatMap((page) => omitReps(page, (rep) => athleteIds.includes(rep.athleteId)));
       }),
 });
 

@@ -19,9 +19,7 @@ export function selectRepClip(state, { sessionId, repId }) {
 export const selectClipEntries = createSelector(
   [(state) => state.repPages, (state) => selectDraftRep(state)?.sessionId, selectDraftClip],
   (repPages, draftSessionId, draftClip) => [
-    ...Object.values(repPages)
-      .flat()
-      .flatMap(({ sessionId, clips }) => clips.map((clip) => ({ sessionId, clip }))),
+    ...repPages.flatMap(({ sessionId, clips }) => clips.map((clip) => ({ sessionId, clip }))),
     ...(draftClip ? [{ sessionId: draftSessionId, clip: draftClip }] : []),
   ],
 );

@@ -1,6 +1,7 @@
 // A collection maps one top-level state key to storage rows:
 //   getRows(slice) returns the row values, getRowId(value) the id of one,
 //   createSlice(values) is the inverse of getRows, and isValid(value) checks a row's structure.
+// When a row becomes readable again beside its replacement, createSlice keeps the row.
 import { rollup } from 'd3-array';
 
 import { omitDuplicateReps } from './repPages';
@@ -19,7 +20,7 @@ function defineKeyedCollection(name, getRowId, isValid) {
     getRowId,
     isValid,
     getRows: Object.values,
-    createSlice: (values) => Object.fromEntries(values.map((value) => [getRowId(value), value])),
+    createSlice: (values) => Object.fromEntries(rollup(values, ([value]) => value, getRowId)),
   };
 }
 
@@ -37,9 +38,8 @@ const repPagesCollection = {
   name: 'repPages',
   getRowId: (page) => page.id,
   isValid: (page) => isRecord(page) && isRecordList(page.reps) && isRecordList(page.clips),
-  getRows: (slice) => Object.values(slice).flat(),
-  createSlice: (pages) =>
-    Object.fromEntries(rollup(pages, omitDuplicateReps, (page) => page.sessionId)),
+  getRows: (pages) => pages,
+  createSlice: omitDuplicateReps,
 };
 
 // Rows are written in this order and removed in the reverse order, so that a kill between two

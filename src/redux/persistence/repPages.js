@@ -17,29 +17,27 @@ export function createRepPages({ reps, clips = [], createPageId }) {
   );
 }
 
-// Returns pages without the matching reps and their clips. An unaffected page keeps its reference,
-// so its row is not written again.
-export function omitReps(pages, isRemoved) {
-  return pages
-    .map((page) => {
-      if (!page.reps.some(isRemoved)) return page;
-      const reps = page.reps.filter((rep) => !isRemoved(rep));
-      const clips = page.clips.filter((clip) => reps.some((rep) => rep.id === clip.repId));
-      return { ...page, reps, clips };
-    })
-    .filter((page) => page.reps.length > 0);
+// For flatMap: returns [page] without the matching reps and their clips, or [] when no rep remains.
+// An unaffected page keeps its reference, so its row is not written again.
+export function omitReps(page, isRemoved) {
+  if (!page.reps.some(isRemoved)) return [page];
+  const reps = page.reps.filter((rep) => !isRemoved(rep));
+  const clips = page.clips.filter((clip) => reps.some((rep) => rep.id === clip.repId));
+  return reps.length > 0 ? [{ ...page, reps, clips }] : [];
 }
 
 // Two pages of a session can hold the same rep: after a write that was reported as failed but
 // stored, or after a restore while a page was unreadable. A restored rep has no clip, so the copy in
 // the page with more clips is kept.
 export function omitDuplicateReps(pages) {
-  if (pages.length === 1) return pages;
+  return groups(pages, (page) => page.sessionId).flatMap(([, sessionPages]) => {
+    if (sessionPages.length === 1) return sessionPages;
 
-  const repIds = new Set();
-  return sort(pages, (page) => -page.clips.length).flatMap((page) => {
-    const remainingPages = omitReps([page], (rep) => repIds.has(rep.id));
-    for (const rep of page.reps) repIds.add(rep.id);
-    return remainingPages;
+    const repIds = new Set();
+    return sort(sessionPages, (page) => -page.clips.length).flatMap((page) => {
+      const remainingPages = omitReps(page, (rep) => repIds.has(rep.id));
+      for (const rep of page.reps) repIds.add(rep.id);
+      return remainingPages;
+    });
   });
 }

@@ -6,6 +6,7 @@ import { createRowTable } from './rowTable';
 export function createRowEngine(storage) {
   const tables = COLLECTIONS.map((collection) => createRowTable(storage, collection));
   let isWritable = false;
+  // The state of the last complete write. A state that was only read can differ from its rows.
   let storedState = {};
   let writeQueue = Promise.resolve();
 
@@ -19,7 +20,6 @@ export function createRowEngine(storage) {
       if (rows.values.length > 0) state[collection.name] = collection.createSlice(rows.values);
       unreadableRowCount += rows.unreadableRowCount;
     }
-    storedState = state;
     isWritable = true;
     return { state, unreadableRowCount };
   }
@@ -29,7 +29,10 @@ export function createRowEngine(storage) {
 
     const diffs = tables
       .filter(({ collection }) => state[collection.name] !== storedState[collection.name])
-      .map((table) => ({ table, ...table.diffSlice(state[table.collection.name]) }));
+      .map((table) => {
+        const { name } = table.collection;
+        return { table, ...table.diffSlice(state[name], storedState[name]) };
+      });
 
     // If a write below fails, the next call has to compare every slice with its table.
     storedState = {};

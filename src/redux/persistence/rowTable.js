@@ -38,15 +38,25 @@ export function createRowTable(storage, collection) {
     return { values: [...storedValuesById.values()], unreadableRowCount: unreadableIds.size };
   }
 
-  function diffSlice(slice) {
-    const changedRows = [];
-    const removedIds = new Set(storedValuesById.keys());
-    for (const value of collection.getRows(slice)) {
-      const rowId = getWritableId(collection.getRowId(value));
-      removedIds.delete(rowId);
-      if (storedValuesById.get(rowId) !== value) changedRows.push({ rowId, value });
-    }
-    return { changedRows, removedIds: [...removedIds] };
+  const getRowId = (value) => getWritableId(collection.getRowId(value));
+
+  function findRemovedIds(values) {
+    const rowIds = new Set(values.map(getRowId));
+    return [...storedValuesById.keys()].filter((rowId) => !rowIds.has(rowId));
+  }
+
+  // storedSlice is the slice that storage is known to hold, or undefined.
+  function diffSlice(slice, storedSlice) {
+    const values = collection.getRows(slice);
+    const storedValues = storedSlice ? collection.getRows(storedSlice) : [];
+    // Most rows keep their index, and that comparison is much cheaper than the lookup by id.
+    const changedRows = values
+      .filter((value, index) => value !== storedValues[index])
+      .filter((value) => storedValuesById.get(getRowId(value)) !== value)
+      .map((value) => ({ rowId: getRowId(value), value }));
+    const addedRowCount = changedRows.filter(({ rowId }) => !storedValuesById.has(rowId)).length;
+    const hasRemovedRows = values.length < storedValuesById.size + addedRowCount;
+    return { changedRows, removedIds: hasRemovedRows ? findRemovedIds(values) : [] };
   }
 
   // An unreadable row is never overwritten. Its replacement, such as new settings or a record

@@ -24,11 +24,10 @@ function hasOnlyPossibleRecords(state, possibleStates) {
 
 // These read the slices, because the selectors hide a record whose parent is missing.
 function checkInvariants(state, snapshot, fileUris) {
-  const { athletes, draft, pendingFileDeletions, storageStatus } = state;
+  const { athletes, draft, pendingFileDeletions, repPages: pages, storageStatus } = state;
   const sessionRows = Object.values(state.sessions);
   const sessions = sessionRows.map((row) => row.session);
   const activeSessions = sessions.filter((session) => session.status === 'active');
-  const pages = Object.values(state.repPages).flat();
   const savedReps = pages.flatMap((page) => page.reps);
   const reps = savedReps.concat(draft.rep ?? []);
   const clips = pages.flatMap((page) => page.clips).concat(draft.clip ?? []);
