@@ -59,6 +59,8 @@ export async function runWorkload(seed, failure = null) {
   }
 
   function finishOperation() {
+    // The operation changed nothing.
+    if (possibleStates.length === 1) return;
     if (!selectFailedWrite(store.getState())) possibleStates = [store.getState()];
     takeSnapshot();
   }
