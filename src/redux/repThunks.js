@@ -26,7 +26,7 @@ export const setRepClip = (repKey, clip) => (dispatch, getState) => {
     dispatch(queueFileDeletions([previousClip]));
   // The rep can be deleted while its clip is being stored or compressed.
   if (selectRep(getState(), repKey)) dispatch(repClipSet({ ...repKey, clip }));
-  else if (clip) dispatch(queueFileDeletions([clip]));
+  else if (clip?.fileUri) dispatch(queueFileDeletions([clip]));
   return dispatch(commitAndDeleteFiles());
 };
 

@@ -117,6 +117,16 @@ test('deletes the file of a clip that arrives after its rep was deleted', async 
   expect(getFileUris()).toEqual(['clips/second.mp4']);
 });
 
+test('deletes nothing for clip changes that arrive after their rep was deleted', async () => {
+  const { store, clipFiles } = await createStoreWithClips();
+  await store.dispatch(deleteRep(KICKER_REP_KEY));
+  jest.spyOn(clipFiles, 'deleteFile');
+
+  await store.dispatch(setRepClip(KICKER_REP_KEY, { compressed: true }));
+
+  expect(clipFiles.deleteFile).not.toHaveBeenCalled();
+});
+
 describe('a purge that stopped after its tombstone', () => {
   async function interruptAndRelaunch(deletionThunk) {
     const { store, storage, relaunchStore, getFileUris } = await createStoreWithClips();
