@@ -8,9 +8,9 @@ import {
   HASHES,
   MISS_DIRECTIONS,
 } from './kinds/fieldGoal';
-import { computeSplit, getRecordedValues } from './statistics';
+import { computePercentage, computeSplit, getRecordedValues } from './statistics';
 
-export const MIN_PATTERN_MISS_COUNT = 8;
+const MIN_PATTERN_MISS_COUNT = 8;
 const MIN_PATTERN_PERCENTAGE = 75;
 
 const bandIdsByYardLine = {};
@@ -37,18 +37,20 @@ export function computeRatesByBandAndHash(reps) {
 }
 
 function findDominantDirection(misses, hash) {
-  if (misses.length < MIN_PATTERN_MISS_COUNT) return null;
-  const split = computeSplit(getRecordedValues(misses, 'missDir'), MISS_DIRECTIONS);
-  const { value: missDir, count, percentage } = greatest(split, (share) => share.count);
-  return percentage >= MIN_PATTERN_PERCENTAGE
+  const missDirs = getRecordedValues(misses, 'missDir');
+  if (missDirs.length < MIN_PATTERN_MISS_COUNT) return null;
+  const split = computeSplit(missDirs, MISS_DIRECTIONS);
+  const { value: missDir, count } = greatest(split, (share) => share.count);
+  return computePercentage(count, misses.length) >= MIN_PATTERN_PERCENTAGE
     ? { hash, missDir, count, missCount: misses.length }
     : null;
 }
 
 // pattern is the strong pattern that covers the most misses, or null. Its hash is null when it
-// holds over the whole field. Only misses with a direction count.
+// holds over the whole field. A miss without a direction counts against a pattern.
 export function computeMissTendency(reps) {
-  const misses = reps.filter((rep) => rep.missDir !== null);
+  const misses = reps.filter((rep) => !rep.made);
+  const missDirs = getRecordedValues(misses, 'missDir');
   const patterns = [
     ...HASHES.map((hash) =>
       findDominantDirection(
@@ -60,8 +62,8 @@ export function computeMissTendency(reps) {
   ].filter((pattern) => pattern !== null);
 
   return {
-    missSplit: computeSplit(getRecordedValues(misses, 'missDir'), MISS_DIRECTIONS),
+    missSplit: computeSplit(missDirs, MISS_DIRECTIONS),
     pattern: greatest(patterns, (pattern) => pattern.count) ?? null,
-    requiredMissCount: Math.max(0, MIN_PATTERN_MISS_COUNT - misses.length),
+    requiredMissCount: Math.max(0, MIN_PATTERN_MISS_COUNT - missDirs.length),
   };
 }
