@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { changeAppState, getControl, pressButton, queryControl } from './support/app';
+import { waitMs } from '../dev/delay';
+import {
+  advanceTime,
+  changeAppState,
+  getControl,
+  pressButton,
+  queryControl,
+  renderApp,
+} from './support/app';
+import { createActiveSessionRecords, KICKER, PUNTER } from './support/records';
 import { renderLiveSession, renderRepDetail } from './support/video';
 
 const VIDEO_OPTIONS = 'This rep’s video';
@@ -87,4 +96,19 @@ describe('attaching', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t get that video/);
   });
+});
+
+test('attaches a video to the draft after the athlete is switched during the pick', async () => {
+  const { services } = await renderApp({
+    records: createActiveSessionRecords({ athletes: [KICKER, PUNTER] }),
+  });
+  const { pickVideo } = services.videoPicker;
+  jest
+    .spyOn(services.videoPicker, 'pickVideo')
+    .mockImplementationOnce(() => waitMs(5000).then(pickVideo));
+
+  await pressButton('Add video', 'Attach', 'Jordan');
+  await advanceTime(5000);
+
+  expect(getControl(VIDEO_OPTIONS)).toBeOnTheScreen();
 });

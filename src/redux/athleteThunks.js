@@ -1,11 +1,11 @@
+import { getLeastUsedColorIndex } from '../domain/athletes';
+import { createTimestamp } from '../domain/dates';
 import { selectIsOnboarded, selectUnarchivedAthletes } from './athleteSelectors';
 import { athleteAdded, athleteDeleted, athleteUpdated } from './athletesSlice';
 import { commitAction, commitState } from './commitThunks';
 import { reconcileDraft } from './draftThunks';
 import { purgeDeletedRecords } from './purgeThunks';
 import { updateSettings } from './settingsSlice';
-import { getLeastUsedColorIndex } from '../domain/athletes';
-import { createTimestamp } from '../domain/dates';
 
 const createAthlete =
   ({ name, positions, jersey = null }) =>

@@ -1,17 +1,17 @@
+import { splitIntoChunks } from '../domain/arrays';
+import { BackupError, parseBackup, validateBackupSize } from '../domain/backup/parseBackup';
+import { planRestore } from '../domain/backup/planRestore';
+import { serializeBackup } from '../domain/backup/serializeBackup';
+import { createTimestamp, getLocalDate } from '../domain/dates';
 import { recordsAdded } from './actions';
 import { selectAthletes, selectIsCoachMode } from './athleteSelectors';
 import { commitAction } from './commitThunks';
 import { syncChartedSetPosition } from './draftThunks';
-import { splitIntoChunks } from '../domain/arrays';
 import { createRepPages } from './persistence/repPages';
 import { purgeDeletedRecords } from './purgeThunks';
 import { selectSessionLogs } from './sessionSelectors';
 import { reconcileActiveSession } from './sessionThunks';
 import { selectSettings, updateSettings } from './settingsSlice';
-import { BackupError, parseBackup, validateBackupSize } from '../domain/backup/parseBackup';
-import { planRestore } from '../domain/backup/planRestore';
-import { serializeBackup } from '../domain/backup/serializeBackup';
-import { createTimestamp, getLocalDate } from '../domain/dates';
 
 const SESSIONS_PER_RESTORE_STEP = 50;
 

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectActiveSessionLog, selectCompletedSessionLogs } from './sessionSelectors';
 import {
   CHARTED_SET_IDS,
   computeSetScore,
@@ -9,6 +8,7 @@ import {
   SET_KICK_COUNT,
 } from '../domain/chartedSets';
 import { filterRepsByAthlete, getAthleteReps } from '../domain/reps';
+import { selectActiveSessionLog, selectCompletedSessionLogs } from './sessionSelectors';
 
 const FIXED_SET_IDS = Object.keys(FIXED_SET_POSITIONS);
 

@@ -1,7 +1,7 @@
-import { discardClipFile, discardTemporaryFile, updateClip } from './clipThunks';
-import { selectClipEntries, selectRepClip } from './repSelectors';
 import { getCompressedFileUri, isValidCompression } from '../domain/clips';
 import { rejectAfterTimeout } from '../services/timeout';
+import { discardClipFile, discardTemporaryFile, updateClip } from './clipThunks';
+import { selectClipEntries, selectRepClip } from './repSelectors';
 
 export const COMPRESSION_TIMEOUT_MS = 180_000;
 

@@ -1,9 +1,9 @@
+import { createVideoRecords } from '../../tests/support/clipRecords';
+import { createTestStore } from '../../tests/support/store';
 import { COMPRESSION_TIMEOUT_MS, startClipCompression } from './clipCompression';
 import { addClip, updateClip } from './clipThunks';
 import { selectRepClip } from './repSelectors';
 import { deleteRep } from './repThunks';
-import { createVideoRecords } from '../../tests/support/clipRecords';
-import { createTestStore } from '../../tests/support/store';
 
 const REP_KEY = { sessionId: 'session', repId: 'rep-1' };
 const UNCOMPRESSED_CLIP = { compressionAttemptsLeft: 3 };

@@ -1,7 +1,7 @@
+import { createClip, isClipTooLong, isStorageFull } from '../domain/clips';
 import { commitAndDeleteFiles, queueFileDeletions } from './fileDeletionThunks';
 import { selectClipEntries, selectRep, selectRepClip } from './repSelectors';
 import { removeAllClips, setRepClip } from './repThunks';
-import { createClip, isClipTooLong, isStorageFull } from '../domain/clips';
 
 // For a stored file that no record refers to.
 export const discardClipFile = (fileUri) => (dispatch) => {
@@ -18,12 +18,8 @@ const storeClip =
 
     await cloudBackup.excludeClips();
     await clipFiles.storeFile(temporaryUri, clip.fileUri);
-    if (!selectRep(getState(), repKey)) {
-      await dispatch(discardClipFile(clip.fileUri));
-      return { code: 'repMissing' };
-    }
     await dispatch(setRepClip(repKey, clip));
-    return null;
+    return selectRep(getState(), repKey) ? null : { code: 'repMissing' };
   };
 
 // Neither platform reports a full disk with a distinct error, so the free space decides.
@@ -62,8 +58,10 @@ export const addLibraryClip =
   };
 
 // Merges changes into the current record, which compression can have changed since it was rendered.
-export const updateClip = (repKey, changes) => (dispatch, getState) =>
-  dispatch(setRepClip(repKey, { ...selectRepClip(getState(), repKey), ...changes }));
+export const updateClip = (repKey, changes) => (dispatch, getState) => {
+  const clip = selectRepClip(getState(), repKey);
+  return dispatch(setRepClip(repKey, clip && { ...clip, ...changes }));
+};
 
 // Also deletes files without a record, which a kill between storing and committing leaves behind.
 export const clearVideos =

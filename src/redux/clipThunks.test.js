@@ -1,8 +1,8 @@
+import { createVideoRecords } from '../../tests/support/clipRecords';
+import { createTestStore } from '../../tests/support/store';
 import { addClip, clearVideos } from './clipThunks';
 import { selectRepClip } from './repSelectors';
 import { deleteRep } from './repThunks';
-import { createVideoRecords } from '../../tests/support/clipRecords';
-import { createTestStore } from '../../tests/support/store';
 
 const REP_KEY = { sessionId: 'session', repId: 'rep-1' };
 

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { allClipsRemoved, repClipSet, repUpdated } from './actions';
 import { getDraftDefaults } from '../domain/draftRep';
+import { allClipsRemoved, repClipSet, repUpdated } from './actions';
 
 // The rep being entered in the active session, its clip, and each athlete's last draft defaults.
 const initialState = { rep: null, clip: null, defaultsByAthleteId: {} };

@@ -1,4 +1,6 @@
 // Thunks that change the draft rep in memory. Their callers commit the state.
+import { createDraftRep, getInitialDraftDefaults, hasOutcome } from '../domain/draftRep';
+import { getNextAthleteId } from '../domain/sessions';
 import { selectActiveAthlete, selectAthlete } from './athleteSelectors';
 import { selectNextSetPosition } from './chartedSetSelectors';
 import {
@@ -13,16 +15,10 @@ import {
 import { queueFileDeletions } from './fileDeletionThunks';
 import { selectIsDraftInSession } from './repSelectors';
 import { selectActiveSessionLog, selectUnarchivedSessionAthletes } from './sessionSelectors';
-import { createDraftRep, getInitialDraftDefaults, hasOutcome } from '../domain/draftRep';
-import { getNextAthleteId } from '../domain/sessions';
-
-export const changeDraft = (changes) => (dispatch) => {
-  dispatch(draftChanged(changes));
-};
 
 // Replaces the draft with an empty one that has the athlete's own defaults.
 const startDraft =
-  (athleteId) =>
+  (athleteId, repId) =>
   (dispatch, getState, { createId }) => {
     if (selectDraftRep(getState())) dispatch(draftDefaultsStored());
 
@@ -35,7 +31,12 @@ const startDraft =
     };
     dispatch(
       draftStarted(
-        createDraftRep({ id: createId(), sessionId: session.id, athleteId, draftDefaults }),
+        createDraftRep({
+          id: repId ?? createId(),
+          sessionId: session.id,
+          athleteId,
+          draftDefaults,
+        }),
       ),
     );
   };
@@ -43,7 +44,8 @@ const startDraft =
 export const assignDraft = (athleteId) => (dispatch, getState) => {
   const draftRep = selectDraftRep(getState());
   if (draftRep.athleteId === athleteId) return;
-  dispatch(hasOutcome(draftRep) ? changeDraft({ athleteId }) : startDraft(athleteId));
+  // The draft keeps its id, so a video that is still being attached finds it.
+  dispatch(hasOutcome(draftRep) ? draftChanged({ athleteId }) : startDraft(athleteId, draftRep.id));
 };
 
 function selectSwitcherAthleteIds(state, sessionId) {
@@ -57,7 +59,7 @@ export const startNextDraft = () => (dispatch, getState) => {
   const savedAthleteId = reps.find((rep) => rep.id === repId)?.athleteId ?? athleteId;
   const isAthleteSwitched = athleteId !== savedAthleteId;
   // The draft's defaults belong to the athlete of the saved rep.
-  if (isAthleteSwitched) dispatch(changeDraft({ athleteId: savedAthleteId }));
+  if (isAthleteSwitched) dispatch(draftChanged({ athleteId: savedAthleteId }));
 
   const athleteIds = selectSwitcherAthleteIds(getState(), session.id);
   const isRotating = session.rotatesAthletes && !isAthleteSwitched;
@@ -69,7 +71,7 @@ export const syncChartedSetPosition = () => (dispatch, getState) => {
   const draftRep = selectDraftRep(getState());
   if (!draftRep || hasOutcome(draftRep)) return;
   const nextPosition = selectNextSetPosition(getState(), draftRep.athleteId);
-  if (nextPosition) dispatch(changeDraft(nextPosition));
+  if (nextPosition) dispatch(draftChanged(nextPosition));
 };
 
 const discardDraft = () => (dispatch, getState) => {

@@ -1,7 +1,7 @@
+import { splitIntoChunks } from '../domain/arrays';
 import { commitAction, commitState } from './commitThunks';
 import { fileDeletionsCompleted, fileDeletionsQueued } from './pendingFileDeletionsSlice';
 import { selectClipEntries } from './repSelectors';
-import { splitIntoChunks } from '../domain/arrays';
 
 // Bounds the size of a batch's storage row.
 const MAX_FILES_PER_BATCH = 500;

@@ -1,8 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { filterHistory, groupHistory } from '../domain/history';
 import { selectAthletes } from './athleteSelectors';
 import { selectSessionLogs } from './sessionSelectors';
-import { filterHistory, groupHistory } from '../domain/history';
 
 // filter is that of filterHistory. A result can list every rep, so only the last one is cached.
 export const selectHistory = createSelector(

@@ -1,6 +1,11 @@
+import { createTimestamp } from '../domain/dates';
+import { createRepFromDraft, hasOutcome } from '../domain/draftRep';
+import { isPremiumActive } from '../domain/entitlement';
+import { getRepLimit, isRepLimitReached } from '../domain/repLimit';
+import { getNextSeq, getRepKey, hasRequiredValues } from '../domain/reps';
 import { commitAction } from './commitThunks';
-import { selectDraftClip, selectDraftRep } from './draftSlice';
-import { assignDraft, changeDraft, startNextDraft } from './draftThunks';
+import { draftChanged, selectDraftClip, selectDraftRep } from './draftSlice';
+import { assignDraft, startNextDraft } from './draftThunks';
 import { selectEntitlement } from './entitlementSlice';
 import { repAdded, repRemoved } from './repPagesSlice';
 import { selectIsDraftInSession } from './repSelectors';
@@ -9,13 +14,8 @@ import { selectActiveSessionLog } from './sessionSelectors';
 import { sessionAthleteAdded } from './sessionsSlice';
 import { updateSettings } from './settingsSlice';
 import { writeFailed } from './storageStatusSlice';
-import { createTimestamp } from '../domain/dates';
-import { createRepFromDraft, hasOutcome } from '../domain/draftRep';
-import { isPremiumActive } from '../domain/entitlement';
-import { getRepLimit, isRepLimitReached } from '../domain/repLimit';
-import { getNextSeq, getRepKey, hasRequiredValues } from '../domain/reps';
 
-export const updateDraftRep = (changes) => commitAction(changeDraft(changes));
+export const updateDraftRep = (changes) => commitAction(draftChanged(changes));
 
 export const switchAthlete = (athleteId) => (dispatch) => {
   dispatch(assignDraft(athleteId));

@@ -1,17 +1,17 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
-  selectAthleteSessionLogs,
-  selectCompletedSessionLogs,
-  selectSessionLog,
-} from './sessionSelectors';
-import {
   accumulateBests,
   EMPTY_BESTS_STATE,
   listBests,
   listNewBests,
 } from '../domain/personalBests';
 import { filterRepsByAthlete } from '../domain/reps';
+import {
+  selectAthleteSessionLogs,
+  selectCompletedSessionLogs,
+  selectSessionLog,
+} from './sessionSelectors';
 
 // Each step is memoized, so a change to one session recomputes only that session and later ones.
 const accumulateSession = weakMapMemoize((log, previousState, athleteId) =>

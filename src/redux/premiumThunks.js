@@ -1,8 +1,8 @@
+import { getRepLimit, MAX_EXTENSION_COUNT } from '../domain/repLimit';
 import { commitAction } from './commitThunks';
 import { entitlementChecked, selectEntitlement } from './entitlementSlice';
 import { selectSessionLog } from './sessionSelectors';
 import { updateSession } from './sessionThunks';
-import { getRepLimit, MAX_EXTENSION_COUNT } from '../domain/repLimit';
 
 // A failed check leaves the cached entitlement in force.
 export const refreshEntitlement =

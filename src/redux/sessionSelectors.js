@@ -1,10 +1,10 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { descending } from 'd3-array';
 
-import { selectAthletesById } from './athleteSelectors';
 import { groupItems } from '../domain/grouping';
 import { compareReps } from '../domain/reps';
 import { getRecentLocations } from '../domain/sessions';
+import { selectAthletesById } from './athleteSelectors';
 
 const selectSessionRows = (state) => state.sessions;
 const selectPages = (state) => state.repPages;

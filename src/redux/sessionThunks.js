@@ -1,3 +1,7 @@
+import { createTimestamp } from '../domain/dates';
+import { isPremiumActive } from '../domain/entitlement';
+import { getRepLimit } from '../domain/repLimit';
+import { getLastActivityTime } from '../domain/sessions';
 import { commitAction } from './commitThunks';
 import { selectDraftRep } from './draftSlice';
 import { reconcileDraft } from './draftThunks';
@@ -13,10 +17,6 @@ import {
   sessionUpdated,
 } from './sessionsSlice';
 import { updateSettings } from './settingsSlice';
-import { createTimestamp } from '../domain/dates';
-import { isPremiumActive } from '../domain/entitlement';
-import { getRepLimit } from '../domain/repLimit';
-import { getLastActivityTime } from '../domain/sessions';
 
 // Resolves to the id of the active session. If one is already active, no session is added.
 export const startSession =

@@ -1,7 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
-import { recordsAdded, recordsPurged } from './actions';
 import { findCheckIn } from '../domain/checkIns';
+import { recordsAdded, recordsPurged } from './actions';
 
 function addSessionRow(state, session) {
   state[session.id] = { session, checkIns: [], isDeleted: false };

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { commitAction } from './commitThunks';
 import { DEFAULT_SETTINGS } from '../domain/settings';
+import { commitAction } from './commitThunks';
 
 export const settingsSlice = createSlice({
   name: 'settings',

@@ -1,5 +1,5 @@
-import { deserializeRow, getRowKey, serializeRow } from './rowFormat';
 import { splitIntoChunks } from '../../domain/arrays';
+import { deserializeRow, getRowKey, serializeRow } from './rowFormat';
 
 const ROWS_PER_CALL = 50;
 
