@@ -1,11 +1,11 @@
 import { range } from 'd3-array';
 import { DateTime } from 'luxon';
 
-import { createRandom } from './random';
-import { createSampleOutcome } from './sampleOutcomes';
 import { FIXED_SET_POSITIONS } from '../../src/domain/chartedSets';
 import { createTimestamp } from '../../src/domain/dates';
 import { EMPTY_REP_FIELDS } from '../../src/domain/reps';
+import { createRandom } from './random';
+import { createSampleOutcome } from './sampleOutcomes';
 
 const SQUAD = [
   { name: 'Mateo', positions: ['K'], jersey: 7 },
@@ -57,6 +57,7 @@ const SESSION_TEMPLATES = [
 const LOCATIONS = ['North practice field', 'North practice field', 'Stadium', 'Indoor'];
 const SESSION_NOTES = ['', '', '', 'Crosswind from the left.', 'Wet turf, shorter approach.'];
 const REP_INTERVAL_SEC = 75;
+const REST_DAY_PROBABILITY = 0.4;
 
 function createCheckIns(random, session) {
   const getRating = (mean) => random.getNormal({ mean, deviation: 0.9, min: 1, max: 5 });
@@ -118,8 +119,8 @@ function createSessionRecords({ random, athletes, template, startTime, maxRepCou
   return { session, reps, checkIns: createCheckIns(random, session) };
 }
 
-// Returns the argument of writeRecords: four athletes and exactly repCount reps, in one session a
-// day that go back from the day before endTimeMs.
+// Returns the argument of writeRecords: four athletes and exactly repCount reps, in sessions that
+// go back from the day before endTimeMs.
 export function createSampleSeason({
   endTimeMs,
   repCount = 1500,
@@ -137,6 +138,7 @@ export function createSampleSeason({
   }));
   const sessionRecords = [];
   let remainingRepCount = repCount;
+  let dayOffset = 0;
 
   while (remainingRepCount > 0) {
     const sessionIndex = sessionRecords.length;
@@ -144,11 +146,12 @@ export function createSampleSeason({
       random,
       athletes,
       template: templates[sessionIndex % templates.length],
-      startTime: lastStartTime.minus({ days: sessionIndex }),
+      startTime: lastStartTime.minus({ days: dayOffset }),
       maxRepCount: remainingRepCount,
     });
     sessionRecords.push(records);
     remainingRepCount -= records.reps.length;
+    dayOffset += random.getBoolean(REST_DAY_PROBABILITY) ? 2 : 1;
   }
 
   return {

@@ -3,10 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { CheckInsCard } from './CheckInsCard';
-import { NewBestsCard } from './NewBestsCard';
-import { SetScoreCard } from './SetScoreCard';
-import { SummaryAppBar } from './SummaryAppBar';
 import {
   EmptyState,
   joinTexts,
@@ -27,6 +23,10 @@ import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { NoteCard } from '../shared/NoteCard';
 import { RepRow } from '../shared/RepRow';
 import { useRepPicker } from '../shared/usePickerSheet';
+import { CheckInsCard } from './CheckInsCard';
+import { NewBestsCard } from './NewBestsCard';
+import { SetScoreCard } from './SetScoreCard';
+import { SummaryAppBar } from './SummaryAppBar';
 
 function SessionSummary({ log, navigation }) {
   const { t } = useTranslation();
@@ -124,7 +124,7 @@ function SessionSummary({ log, navigation }) {
         data={reps}
         renderItem={renderRep}
         ListHeaderComponent={header}
-        windowSize={7}
+        windowSize={3}
         contentContainerStyle={contentStyle}
       />
       {repPickerSheet}

@@ -1,12 +1,7 @@
+import { createRepClip } from '../../support/clipRecords';
+
 export function createClip(id, repId) {
-  return {
-    id,
-    repId,
-    fileUri: `clips/${id}.mp4`,
-    durationSec: 6.5,
-    sizeBytes: 2_000_000,
-    compressed: false,
-  };
+  return createRepClip(1, { id, repId, fileUri: `clips/${id}.mp4` });
 }
 
 // fileUris is the Set of the files that exist.
