@@ -31,9 +31,8 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [['builtin', 'external']],
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
-          'newlines-between': 'always',
         },
       ],
       'no-nested-ternary': 'error',

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { writeRecords } from '../src/redux/persistence';
 import { createDevSettings } from './devSettings';
 import { createFakeServices } from './fakeServices';
 import { createFaultyVideoServices } from './faultyVideoServices';
 import { createSampleSeason } from './sampleData/sampleSeason';
-import { writeRecords } from '../src/redux/persistence';
 
 const SETTINGS_KEY = 'devSettings';
 

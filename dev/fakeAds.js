@@ -1,5 +1,5 @@
-import { SLOW_RESPONSE_MS, waitMs } from './delay';
 import { ServiceError } from '../src/services/ServiceError';
+import { SLOW_RESPONSE_MS, waitMs } from './delay';
 
 const LOAD_DURATION_MS = 400;
 

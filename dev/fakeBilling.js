@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 
-import { SLOW_RESPONSE_MS, waitMs } from './delay';
 import { createTimestamp } from '../src/domain/dates';
 import { ServiceError } from '../src/services/ServiceError';
+import { SLOW_RESPONSE_MS, waitMs } from './delay';
 
 const PLANS = [
   { id: 'premium.yearly', period: 'year', price: '$39.99' },

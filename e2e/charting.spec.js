@@ -1,11 +1,11 @@
-import { expect, test } from './support/app';
-import { SQUAD } from './support/records';
 import {
   createActiveSessionRecords,
   createAthleteRecords,
   KICKER,
   PUNTER,
 } from '../tests/support/records';
+import { expect, test } from './support/app';
+import { SQUAD } from './support/records';
 
 async function enterYardLine(app, text) {
   await app.pressRow('Yard line:');

@@ -1,9 +1,9 @@
-import { expect, test } from './support/app';
 import {
   createActiveSessionRecords,
   createKickoffRep,
   createPuntRep,
 } from '../tests/support/records';
+import { expect, test } from './support/app';
 
 test('acceptance 4: an ad raises the limit to 30', async ({ app, page }) => {
   await app.launch({ records: createActiveSessionRecords({ repCount: 20 }) });

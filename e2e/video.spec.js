@@ -1,3 +1,5 @@
+import { createVideoRecords } from '../tests/support/clipRecords';
+import { createActiveSessionRecords } from '../tests/support/records';
 import { expect, test } from './support/app';
 import {
   attachFile,
@@ -6,8 +8,6 @@ import {
   seekToFrame,
   storeClipFiles,
 } from './support/video';
-import { createVideoRecords } from '../tests/support/clipRecords';
-import { createActiveSessionRecords } from '../tests/support/records';
 
 const LIVE_RECORDS = createActiveSessionRecords({ session: { type: 'punt' } });
 const RECORDING_STEPS = ['Add video', 'Record', 'Start recording', 'Stop recording'];

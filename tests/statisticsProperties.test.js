@@ -1,8 +1,6 @@
 import { sum } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { ATHLETE_IDS, PROPERTY_OPTIONS, recordsArbitrary } from './support/arbitraries';
-import { createTestStore } from './support/store';
 import { computeRatesByBand } from '../src/domain/fieldGoalTendencies';
 import { computeTrend } from '../src/domain/history';
 import { getRepKey } from '../src/domain/reps';
@@ -11,6 +9,8 @@ import { selectHistory } from '../src/redux/historySelectors';
 import { selectPersonalBests } from '../src/redux/personalBestSelectors';
 import { deleteRep, updateRep } from '../src/redux/repThunks';
 import { selectSessionLogs } from '../src/redux/sessionSelectors';
+import { ATHLETE_IDS, PROPERTY_OPTIONS, recordsArbitrary } from './support/arbitraries';
+import { createTestStore } from './support/store';
 
 const [CHANGED_ATHLETE_ID, OTHER_ATHLETE_ID] = ATHLETE_IDS;
 

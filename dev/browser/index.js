@@ -1,8 +1,8 @@
+import { createId } from '../../src/services/createId';
 import { documentPicker } from './filePicker';
 import { sharing, viewCapture } from './sharing';
 import { storage } from './storage';
 import { videoServices } from './video';
-import { createId } from '../../src/services/createId';
 
 const haptics = { playImpact() {}, playSuccess() {}, playWarning() {} };
 

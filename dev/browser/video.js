@@ -1,10 +1,10 @@
-import { clipFiles, fetchBlob } from './clipFiles';
-import { pickFile } from './filePicker';
 import { createFakeRecorder, fakeCloudBackup, grantedPermissions } from '../fakeVideoDevice';
 // dev/sampleClips/generate.sh generates these clips.
 import compressedClipUri from '../sampleClips/compressed.mp4';
 import portraitClipUri from '../sampleClips/portrait.mp4';
 import recordedClipUri from '../sampleClips/recorded.mp4';
+import { clipFiles, fetchBlob } from './clipFiles';
+import { pickFile } from './filePicker';
 
 const PREVIEW_STYLE = {
   position: 'absolute',

@@ -13,7 +13,7 @@ const SNAPPER = createAthlete({
 
 export const SQUAD = [KICKER, PUNTER, SNAPPER];
 
-export const LONG_NAME = 'Maximiliano Alejandro de la Cruz Sánchez';
+const LONG_NAME = 'Maximiliano Alejandro de la Cruz Sánchez';
 
 export const LARGE_SQUAD = [
   createAthlete({ name: LONG_NAME, jersey: null, positions: ['K', 'P', 'LS'] }),

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { expect } from './app';
 import { isPortraitClip } from '../../src/domain/clips';
+import { expect } from './app';
 
-export const LANDSCAPE_CLIP_PATH = 'dev/sampleClips/recorded.mp4';
+const LANDSCAPE_CLIP_PATH = 'dev/sampleClips/recorded.mp4';
 export const PORTRAIT_CLIP_PATH = 'dev/sampleClips/portrait.mp4';
 
 // Stores a sample clip of the matching orientation as the file of each clip record.

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SCREEN_PADDING } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { SCREEN_PADDING } from '../theme/metrics';
 
 const BACK_ICONS = { back: 'arrow-left', close: 'close', minimize: 'chevron-down' };
 

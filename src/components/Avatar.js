@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { Text } from './Text';
 import { getInitials } from '../domain/athletes';
+import { Text } from './Text';
 
 export function Avatar({ athlete, size = 28 }) {
   const { colors } = useTheme();

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator, useTheme } from 'react-native-paper';
 
+import { BUTTON_HEIGHT, CARD_RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { fontFamilies } from '../theme/typography';
 import { joinTexts } from './formatter';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { BUTTON_HEIGHT, CARD_RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
-import { fontFamilies } from '../theme/typography';
 
 const VARIANT_COLORS = {
   accent: { background: 'accent', content: 'onAccent' },

@@ -2,8 +2,8 @@ import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 
-import { Text } from './Text';
 import { CARD_RADIUS } from '../theme/metrics';
+import { Text } from './Text';
 
 // background is a colour role.
 export function Card({ title, caption, background = 'surface', style, children }) {

@@ -2,17 +2,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { CARD_RADIUS } from '../theme/metrics';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, SheetContent } from './Sheet';
-import { CARD_RADIUS } from '../theme/metrics';
 
 export function SelectionIcon({ isSelected }) {
   return isSelected ? <Icon name="check-circle" color="primary" /> : <Icon name="circle-outline" />;
 }
 
-export function ChoiceRow({ isSelected, ...listRowProps }) {
+function ChoiceRow({ isSelected, ...listRowProps }) {
   return (
     <ListRow
       role="radio"

@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Modal, useTheme } from 'react-native-paper';
 
+import { SHEET_RADIUS } from '../theme/metrics';
 import { Button } from './Button';
 import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
-import { SHEET_RADIUS } from '../theme/metrics';
 
 // Built on Paper's Modal, because Paper's Dialog cannot translate the label of its scrim.
 export function DialogWindow({

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { TOUCH_TARGET_SIZE } from '../theme/metrics';
 
 // color and background are colour roles.
 export function IconButton({

@@ -4,9 +4,9 @@ import { I18nextProvider } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { createI18n, resolveLocale } from '../i18n';
+import { selectLanguageSetting, selectUnits } from '../redux/settingsSlice';
 import { useToday } from './clockHooks';
 import { createFormatter } from './formatter';
-import { selectLanguageSetting, selectUnits } from '../redux/settingsSlice';
 
 const FormatterContext = createContext(null);
 

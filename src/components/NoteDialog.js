@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isTextTooLong, MAX_NOTE_LENGTH } from '../domain/text';
 import { DialogWindow, withPortal } from './Dialog';
 import { DiscardChangesDialog } from './DiscardChanges';
 import { NoteField } from './TextField';
-import { isTextTooLong, MAX_NOTE_LENGTH } from '../domain/text';
 
 function NoteDialogWindow({ title, placeholder, note, onSave, onClose }) {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Modal, useTheme } from 'react-native-paper';
 
+import { CARD_RADIUS } from '../theme/metrics';
 import { AppBarAction } from './AppBar';
 import { Icon } from './Icon';
-import { ModalPortal } from './ModalPortal';
 import { ListRow } from './ListRow';
-import { CARD_RADIUS } from '../theme/metrics';
+import { ModalPortal } from './ModalPortal';
 
 // The menu at the right end of an app bar. items is [{ icon, label, onPress, isDestructive }];
 // falsy entries are skipped.

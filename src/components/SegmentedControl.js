@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { CARD_RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { CARD_RADIUS, TOUCH_TARGET_SIZE } from '../theme/metrics';
 
 const TRACK_PADDING = 3;
 

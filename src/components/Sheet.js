@@ -7,10 +7,10 @@ import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CARD_GAP, SCREEN_PADDING, SHEET_RADIUS } from '../theme/metrics';
 import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
-import { CARD_GAP, SCREEN_PADDING, SHEET_RADIUS } from '../theme/metrics';
 
 const TRANSITION_MS = 250;
 const DISMISS_DRAG_DISTANCE = 48;

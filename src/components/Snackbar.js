@@ -2,8 +2,8 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { useAnnouncement } from './useAnnouncement';
 import { CARD_RADIUS } from '../theme/metrics';
+import { useAnnouncement } from './useAnnouncement';
 
 const SNACKBAR_DURATION_MS = 4000;
 

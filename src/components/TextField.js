@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 import { isTextTooLong, MAX_NOTE_LENGTH } from '../domain/text';
 import { CARD_RADIUS } from '../theme/metrics';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 // No field sets maxLength, which would silently cut pasted text. Callers pass errorMessage instead.
 export function TextField({ label, value, hint, errorMessage, counter, style, ...textInputProps }) {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { useAppStateChange } from './useAppStateChange';
 import { refreshEntitlement } from '../redux/premiumThunks';
 import { useServices } from '../services/ServicesContext';
+import { useAppStateChange } from './useAppStateChange';
 
 // Checks the entitlement on mount, on return to the foreground and on reconnect.
 export function useEntitlementRefresh() {

@@ -1,6 +1,6 @@
+import { createFieldGoalRep, repeatRep } from '../../tests/support/records';
 import { computeSetScore, computeWeakSpotPositions, FIXED_SET_POSITIONS } from './chartedSets';
 import { getKickDistance } from './kinds/fieldGoal';
-import { createFieldGoalRep, repeatRep } from '../../tests/support/records';
 
 const formatPositions = (positions) =>
   positions.map(({ yardLine, hash }) => `${getKickDistance(yardLine)}${hash}`).join(' ');

@@ -1,6 +1,5 @@
 import { range } from 'd3-array';
 
-import { computeTrend, filterHistory, groupHistory } from './history';
 import {
   createFieldGoalRep,
   createPuntRep,
@@ -9,6 +8,7 @@ import {
   PUNTER,
   repeatRep,
 } from '../../tests/support/records';
+import { computeTrend, filterHistory, groupHistory } from './history';
 
 // repLists are ordered newest first, one list per session.
 function createLogs(repLists) {

@@ -1,10 +1,10 @@
-import { accumulateBests, EMPTY_BESTS_STATE, listNewBests } from './personalBests';
 import {
   createFieldGoalRep,
   createKickoffRep,
   createPuntRep,
   createSnapRep,
 } from '../../tests/support/records';
+import { accumulateBests, EMPTY_BESTS_STATE, listNewBests } from './personalBests';
 
 const computeState = (...repLists) => repLists.reduce(accumulateBests, EMPTY_BESTS_STATE);
 const createKicks = (...results) => results.map((made) => createFieldGoalRep({ made }));

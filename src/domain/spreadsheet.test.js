@@ -1,6 +1,5 @@
 import { parse } from 'papaparse';
 
-import { serializeSpreadsheet } from './spreadsheet';
 import {
   createAthlete,
   createFieldGoalRep,
@@ -9,6 +8,7 @@ import {
   createSnapRep,
 } from '../../tests/support/records';
 import { createI18n } from '../i18n';
+import { serializeSpreadsheet } from './spreadsheet';
 
 function serializeRep(rep, units = 'yd') {
   const athlete = createAthlete({ name: 'Inés' });

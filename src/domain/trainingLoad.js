@@ -5,7 +5,7 @@ import { addDays, filterLogsByDateRange, getLocalDate } from './dates';
 import { filterRepsByAthlete } from './reps';
 import { computeMean } from './statistics';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 const countReps = (logs) => sum(logs, (log) => log.reps.length);
 

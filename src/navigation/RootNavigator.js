@@ -3,10 +3,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import { ScreenStoreProvider } from './ScreenStoreProvider';
-import { TabNavigator } from './TabNavigator';
-import { DarkThemeProvider } from '../components/video/DarkThemeProvider';
 import { ModalHost } from '../components/ModalPortal';
+import { DarkThemeProvider } from '../components/video/DarkThemeProvider';
 import { selectIsOnboarded } from '../redux/athleteSelectors';
 import { selectActiveSessionLog } from '../redux/sessionSelectors';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -26,6 +24,8 @@ import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareCardScreen } from '../screens/ShareCardScreen';
 import { TimeFromVideoScreen } from '../screens/TimeFromVideoScreen';
+import { ScreenStoreProvider } from './ScreenStoreProvider';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator();
 

@@ -4,10 +4,10 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { Icon, Text, Touchable } from '../components';
-import { ScreenStoreProvider } from './ScreenStoreProvider';
 import { AthletesScreen } from '../screens/AthletesScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { ScreenStoreProvider } from './ScreenStoreProvider';
 
 const Tab = createBottomTabNavigator();
 

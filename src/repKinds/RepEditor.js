@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getRepKind } from '.';
 import { useLayoutSize } from '../components';
+import { getRepKind } from '.';
 
 // The charting panel of rep.kind. header goes above it; sessionReps are the athlete's earlier reps.
 // A scroll that starts on a button fires onPressIn, so the stopwatch is outside the ScrollView.

@@ -1,8 +1,8 @@
 import { sort } from 'd3-array';
 
-import { getRepKind } from '.';
 import { getAthleteKinds } from '../domain/athletes';
 import { groupRepsByCategory } from '../domain/categories';
+import { getRepKind } from '.';
 
 // Prefers the kinds of the athlete's positions, then any kind that has reps.
 function getOverviewGroups(athlete, reps) {

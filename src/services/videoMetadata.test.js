@@ -1,7 +1,7 @@
 import { createVideoPlayer } from 'expo-video';
 
-import { videoMetadata } from './videoMetadata';
 import { MockVideoPlayer } from '../../tests/setup/expoVideoMock';
+import { videoMetadata } from './videoMetadata';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 9000 })) }));
 

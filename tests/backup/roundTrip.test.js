@@ -1,5 +1,5 @@
 import { sort } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import backupV1 from '../fixtures/backup-v1.json';
 import { PROPERTY_OPTIONS, recordsArbitrary } from '../support/arbitraries';

@@ -1,6 +1,3 @@
-import { createClip, createClipFiles } from './support/clips';
-import { createInterceptedStorage, failWrites } from './support/interceptedStorage';
-import { getRepIds, getRowKeys } from './support/state';
 import { getRepKey } from '../../src/domain/reps';
 import { deleteAthlete } from '../../src/redux/athleteThunks';
 import { selectDraftRep } from '../../src/redux/draftSlice';
@@ -15,6 +12,9 @@ import {
   PUNTER,
 } from '../support/records';
 import { createTestStore } from '../support/store';
+import { createClip, createClipFiles } from './support/clips';
+import { createInterceptedStorage, failWrites } from './support/interceptedStorage';
+import { getRepIds, getRowKeys } from './support/state';
 
 const KICKER_REP_KEY = { sessionId: 'session', repId: 'rep-1' };
 const ALL_FILE_URIS = ['clips/first.mp4', 'clips/second.mp4'];

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { getReps } from './support/state';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { selectAthletes } from '../../src/redux/athleteSelectors';
 import { selectDraftClip, selectDraftRep } from '../../src/redux/draftSlice';
@@ -12,6 +11,7 @@ import { selectUnreadableRowCount } from '../../src/redux/storageStatusSlice';
 import version1Rows from '../fixtures/storage-v1.json';
 import { renderApp } from '../support/app';
 import { createTestStore } from '../support/store';
+import { getReps } from './support/state';
 
 describe('the fixture of format version 1', () => {
   const createStorage = () =>

@@ -1,8 +1,8 @@
-import { getReps } from './support/state';
 import { addAthlete } from '../../src/redux/athleteThunks';
 import { selectLoadStatus } from '../../src/redux/storageStatusSlice';
 import { createActiveSessionRecords } from '../support/records';
 import { createTestStore } from '../support/store';
+import { getReps } from './support/state';
 
 const records = createActiveSessionRecords({ repCount: 3 });
 

@@ -1,8 +1,5 @@
 import { max, range, sum } from 'd3-array';
 
-import { createClip } from './support/clips';
-import { createInterceptedStorage, recordWrites } from './support/interceptedStorage';
-import { getReps, getRowKeys, saveFieldGoal } from './support/state';
 import { createSampleSeason } from '../../dev/sampleData/sampleSeason';
 import { MAX_SESSION_ATHLETE_COUNT } from '../../src/domain/sessions';
 import { MAX_NOTE_LENGTH } from '../../src/domain/text';
@@ -19,6 +16,9 @@ import {
   repeatRep,
 } from '../support/records';
 import { createTestStore } from '../support/store';
+import { createClip } from './support/clips';
+import { createInterceptedStorage, recordWrites } from './support/interceptedStorage';
+import { getReps, getRowKeys, saveFieldGoal } from './support/state';
 
 // JSON escapes a control character to six bytes, more than any other character takes.
 const LARGEST_NOTE = '\u0001'.repeat(MAX_NOTE_LENGTH);

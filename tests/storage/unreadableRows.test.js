@@ -1,6 +1,3 @@
-import { restoreRecords } from './support/backups';
-import { createClip, createClipFiles } from './support/clips';
-import { getRepIds, getReps, saveFieldGoal } from './support/state';
 import { addAthlete } from '../../src/redux/athleteThunks';
 import { selectDraftRep } from '../../src/redux/draftSlice';
 import { COLLECTIONS } from '../../src/redux/persistence/collections';
@@ -10,6 +7,9 @@ import { selectUnits, updateSettings } from '../../src/redux/settingsSlice';
 import { selectLoadStatus, selectUnreadableRowCount } from '../../src/redux/storageStatusSlice';
 import { createActiveSessionRecords, createFieldGoalRep, NOW } from '../support/records';
 import { createTestStore } from '../support/store';
+import { restoreRecords } from './support/backups';
+import { createClip, createClipFiles } from './support/clips';
+import { getRepIds, getReps, saveFieldGoal } from './support/state';
 
 const RECORDS = createActiveSessionRecords({
   reps: [createFieldGoalRep({ videoId: 'clip' }), createFieldGoalRep()],

@@ -1,11 +1,3 @@
-import { restoreRecords } from './support/backups';
-import {
-  createInterceptedStorage,
-  failWrites,
-  pauseWrites,
-  recordWrites,
-} from './support/interceptedStorage';
-import { getRepIds, getReps, saveFieldGoal } from './support/state';
 import { deleteAthlete } from '../../src/redux/athleteThunks';
 import { selectDraftRep } from '../../src/redux/draftSlice';
 import {
@@ -21,6 +13,14 @@ import { selectFailedWrite } from '../../src/redux/storageStatusSlice';
 import { retryFailedWrite } from '../../src/redux/storageThunks';
 import { createActiveSessionRecords, KICKER, NOW, PUNTER } from '../support/records';
 import { createTestStore } from '../support/store';
+import { restoreRecords } from './support/backups';
+import {
+  createInterceptedStorage,
+  failWrites,
+  pauseWrites,
+  recordWrites,
+} from './support/interceptedStorage';
+import { getRepIds, getReps, saveFieldGoal } from './support/state';
 
 function createLiveStore(options) {
   const records = createActiveSessionRecords({ athletes: [KICKER, PUNTER], ...options });

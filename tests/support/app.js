@@ -2,9 +2,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { App } from '../../App';
 import { NOW } from './records';
 import { createTestEnvironment } from './services';
-import { App } from '../../App';
 
 // Longer than every transition and than the double-tap interval.
 const SETTLE_DURATION_MS = 700;

@@ -1,5 +1,5 @@
-import { createPuntRep, createSessionRecords } from './records';
 import { createClip } from '../../src/domain/clips';
+import { createPuntRep, createSessionRecords } from './records';
 
 export const VIDEO_METADATA = {
   durationSec: 7,

@@ -1,10 +1,10 @@
-import { createVideoDevice } from './videoDevice';
 import { createDevSettings } from '../../dev/devSettings';
 import { createFakeServices } from '../../dev/fakeServices';
 import { createFaultyVideoServices } from '../../dev/faultyVideoServices';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { writeRecords } from '../../src/redux/persistence';
 import { createId } from '../../src/services/createId';
+import { createVideoDevice } from './videoDevice';
 
 // records are written to storage first. devSettings are initial values of dev/devSettings.js, and
 // services replace single stand-ins. A Premium entitlement in records also exists in the fake store.

@@ -1,6 +1,6 @@
-import { createTestEnvironment } from './services';
 import { loadState } from '../../src/redux/storageThunks';
 import { createAppStore } from '../../src/redux/store';
+import { createTestEnvironment } from './services';
 
 export async function launchStore(services) {
   const store = createAppStore(services);

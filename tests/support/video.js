@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { mountedPlayers } from '../setup/expoVideoMock';
 import { advanceTime, pressButton, renderApp } from './app';
 import { createVideoRecords } from './clipRecords';
 import { createActiveSessionRecords } from './records';
-import { mountedPlayers } from '../setup/expoVideoMock';
 
 // Opens Live Session with an empty draft rep. The other options are those of renderApp.
 export function renderLiveSession({ type = 'fg', ...options } = {}) {

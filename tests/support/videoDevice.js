@@ -1,7 +1,7 @@
-import { VIDEO_METADATA } from './clipRecords';
 import { createFakeRecorder, grantedPermissions } from '../../dev/fakeVideoDevice';
+import { VIDEO_METADATA } from './clipRecords';
 
-export const DOCUMENT_URI = 'file:///documents/';
+const DOCUMENT_URI = 'file:///documents/';
 
 // The video services on an in-memory disk. files maps each absolute URI to the metadata of its video
 // and starts with the files of clips. The compressor's output is a quarter of the size of its input.

@@ -3,8 +3,8 @@ import { Fragment, memo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import { CROSSBAR_Y, END_ZONE_HEIGHT } from './fieldGeometry';
 import { fontFamilies } from '../../theme/typography';
+import { CROSSBAR_Y, END_ZONE_HEIGHT } from './fieldGeometry';
 
 const MIDFIELD_YARD_LINE = 50;
 const NUMBER_INSET = 26;

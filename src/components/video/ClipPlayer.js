@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DarkThemeProvider } from './DarkThemeProvider';
-import { PlaybackControls } from './PlaybackControls';
-import { RotatedView } from './RotatedView';
-import { TrackVideo } from './TrackVideo';
 import { isPortraitClip } from '../../domain/clips';
 import { darkTheme } from '../../theme';
 import { ModalPortal } from '../ModalPortal';
 import { useBackButton } from '../useBackButton';
+import { DarkThemeProvider } from './DarkThemeProvider';
+import { PlaybackControls } from './PlaybackControls';
+import { RotatedView } from './RotatedView';
+import { TrackVideo } from './TrackVideo';
 
 function Tracks({ playback, renderCaption }) {
   const { tracks } = playback.timeline;

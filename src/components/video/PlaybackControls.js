@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { FrameStepButton } from './FrameStepButton';
-import { useIsRotated } from './RotatedView';
-import { Scrubber } from './Scrubber';
 import { BUTTON_HEIGHT, SCREEN_PADDING } from '../../theme/metrics';
 import { Chip } from '../Chip';
 import { ValueText } from '../Figure';
 import { IconButton } from '../IconButton';
 import { useFormatter } from '../LocalizationProvider';
+import { FrameStepButton } from './FrameStepButton';
+import { useIsRotated } from './RotatedView';
+import { Scrubber } from './Scrubber';
 
 function OutlinedIconButton({ isSelected = false, ...iconButtonProps }) {
   const { colors } = useTheme();

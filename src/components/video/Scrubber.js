@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 
-import { useIsRotated } from './RotatedView';
 import { getFrameIndex } from '../../domain/clipTimeline';
 import { TOUCH_TARGET_SIZE } from '../../theme/metrics';
 import { useFormatter } from '../LocalizationProvider';
+import { useIsRotated } from './RotatedView';
 
 const THUMB_SIZE = 20;
 const ACCESSIBILITY_STEPS = { increment: 5, decrement: -5 };

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, useTheme } from 'react-native-paper';
 
-import { useClipUri } from './useClipUri';
-import { ZoomView } from './ZoomView';
 import { getPositionSec, getSeekTimeSec } from '../../domain/clipTimeline';
 import { Text } from '../Text';
+import { useClipUri } from './useClipUri';
+import { ZoomView } from './ZoomView';
 
 const TIME_UPDATE_INTERVAL_SEC = 1 / 30;
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useIsRotated } from './RotatedView';
 import { clampNumber } from '../../domain/clipTimeline';
 import { useLayoutSize } from '../useLayoutSize';
+import { useIsRotated } from './RotatedView';
 
 const MAX_SCALE = 6;
 const NO_ZOOM = { scale: 1, x: 0, y: 0 };

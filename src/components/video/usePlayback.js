@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useAppStateChange } from '../useAppStateChange';
 import { getFrameIndex } from '../../domain/clipTimeline';
+import { useAppStateChange } from '../useAppStateChange';
 
 const PLAYBACK_RATES = [1, 0.5, 0.25];
 

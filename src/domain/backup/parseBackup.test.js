@@ -1,5 +1,3 @@
-import { parseBackup } from './parseBackup';
-import { serializeBackup } from './serializeBackup';
 import { createBackup } from '../../../tests/support/backup';
 import {
   createAthlete,
@@ -10,6 +8,8 @@ import {
   NOW,
   PUNTER,
 } from '../../../tests/support/records';
+import { parseBackup } from './parseBackup';
+import { serializeBackup } from './serializeBackup';
 
 const BACKUP = createBackup({
   athletes: [createAthlete({ name: 'Inés' })],

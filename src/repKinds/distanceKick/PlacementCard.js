@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { PlacementHeatMap } from './PlacementHeatMap';
 import { Card } from '../../components';
 import { getRecordedValues } from '../../domain/statistics';
+import { PlacementHeatMap } from './PlacementHeatMap';
 
 export function PlacementCard({ reps, onPressReps }) {
   const { t } = useTranslation();

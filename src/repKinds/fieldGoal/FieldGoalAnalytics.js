@@ -1,10 +1,10 @@
-import { getAnalyticsFigures } from './figures';
-import { HashRateTable } from './HashRateTable';
-import { MissTendencyCard } from './MissTendencyCard';
 import { Card, FigureRow, useFormatter } from '../../components';
 import { BarList } from '../../components/charts/BarList';
 import { SprayChart } from '../../components/charts/SprayChart';
 import { computeRatesByBand } from '../../domain/fieldGoalTendencies';
+import { getAnalyticsFigures } from './figures';
+import { HashRateTable } from './HashRateTable';
+import { MissTendencyCard } from './MissTendencyCard';
 
 export function FieldGoalAnalytics({ reps, onPressReps }) {
   const formatter = useFormatter();

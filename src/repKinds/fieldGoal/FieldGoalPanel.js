@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldPositionPicker } from './FieldPositionPicker';
-import { YardLineStepper } from './YardLineStepper';
 import { Chip, SegmentedControl } from '../../components';
 import { EXTRA_POINT_POSITION, HASHES } from '../../domain/kinds/fieldGoal';
 import { CARD_RADIUS } from '../../theme/metrics';
+import { FieldPositionPicker } from './FieldPositionPicker';
+import { YardLineStepper } from './YardLineStepper';
 
 export function FieldGoalPanel({
   rep,

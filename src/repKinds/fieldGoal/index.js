@@ -1,7 +1,3 @@
-import { FieldGoalAnalytics } from './FieldGoalAnalytics';
-import { FieldGoalPanel } from './FieldGoalPanel';
-import { getAnalyticsFigures, getSummaryFigures } from './figures';
-import { ResultControls } from './ResultControls';
 import { createWordFigure, joinTexts } from '../../components';
 import { SprayChart } from '../../components/charts/SprayChart';
 import {
@@ -9,6 +5,10 @@ import {
   computeMakeRate,
   getKickDistance,
 } from '../../domain/kinds/fieldGoal';
+import { FieldGoalAnalytics } from './FieldGoalAnalytics';
+import { FieldGoalPanel } from './FieldGoalPanel';
+import { getAnalyticsFigures, getSummaryFigures } from './figures';
+import { ResultControls } from './ResultControls';
 
 const LONG_RANGE_YARDS = 40;
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { HangtimeScatter } from './HangtimeScatter';
 import { Card } from '../../components';
 import { PlacementCard } from '../distanceKick/PlacementCard';
+import { HangtimeScatter } from './HangtimeScatter';
 
 export function KickoffCharts({ reps, onPressReps }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
-import { getSnapFigures } from './figures';
-import { TargetHeatMap } from './TargetHeatMap';
 import { Card, FigureRow, useFormatter } from '../../components';
 import { SplitBars } from '../../components/charts/BarList';
 import { LACES } from '../../domain/kinds/snap';
 import { computeSplit, getRecordedValues } from '../../domain/statistics';
+import { getSnapFigures } from './figures';
+import { TargetHeatMap } from './TargetHeatMap';
 
 export function SnapAnalytics({ title, reps, onPressReps }) {
   const formatter = useFormatter();

@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { WeeklyLoadTable } from './WeeklyLoadTable';
 import { Card, IconButton, Text, useFormatter, useToday } from '../../components';
 import { CalendarHeatMap } from '../../components/charts/CalendarHeatMap';
 import { addDays, getLocalDate } from '../../domain/dates';
 import { computeTrainingWeeks } from '../../domain/trainingLoad';
 import { selectAthleteSessionLogs } from '../../redux/sessionSelectors';
 import { useSessionPicker } from '../shared/usePickerSheet';
+import { WeeklyLoadTable } from './WeeklyLoadTable';
 
 const WEEKS_PER_PAGE = 13;
 

@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 
-import { PersonalBests } from './PersonalBests';
-import { ProfileAppBar } from './ProfileAppBar';
-import { TrainingCards } from './TrainingCards';
 import { Screen, ScreenContent } from '../../components';
 import { selectAthlete } from '../../redux/athleteSelectors';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
+import { PersonalBests } from './PersonalBests';
+import { ProfileAppBar } from './ProfileAppBar';
+import { TrainingCards } from './TrainingCards';
 
 export function AthleteProfileScreen({ route }) {
   const athlete = useSelector((state) => selectAthlete(state, route.params.athleteId));

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { Banner, Screen, Text, useAnnouncement } from '../../components';
+import { useServices } from '../../services/ServicesContext';
 import { CameraControls } from './CameraControls';
 import { CameraHeader } from './CameraHeader';
 import { TripodTimerSheet } from './TripodTimerSheet';
 import { useRecording } from './useRecording';
-import { Banner, Screen, Text, useAnnouncement } from '../../components';
-import { useServices } from '../../services/ServicesContext';
 
 // Large enough to read from the kicking spot.
 function Countdown({ remainingSec }) {

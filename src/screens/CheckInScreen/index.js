@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
-import { RatingCard } from './RatingCard';
 import {
   AppBar,
   AppBarAction,
@@ -30,6 +29,7 @@ import { isTextTooLong, MAX_NOTE_LENGTH } from '../../domain/text';
 import { selectAthlete } from '../../redux/athleteSelectors';
 import { selectSessionLog } from '../../redux/sessionSelectors';
 import { deleteCheckIn, saveCheckIn } from '../../redux/sessionThunks';
+import { RatingCard } from './RatingCard';
 
 function CheckInForm({ sessionId, athleteId, phase, progressText, isSubmitted, onDone }) {
   const { t } = useTranslation();

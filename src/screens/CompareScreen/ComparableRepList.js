@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { useRepContext } from './useRepContext';
 import { EmptyState, ListCardItem, useContentStyle } from '../../components';
 import { RepRow } from '../shared/RepRow';
+import { useRepContext } from './useRepContext';
 
 function ComparableRepRow({ rep, onPress }) {
   return <RepRow rep={rep} context={useRepContext(rep)} onPress={onPress} />;

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { useRepContext } from './useRepContext';
 import { Chip, Icon, joinTexts, Text, Touchable, useFormatter } from '../../components';
 import { getRepKey } from '../../domain/reps';
 import { getRepKind } from '../../repKinds';
+import { useRepContext } from './useRepContext';
 
 // The rep's figures below its video, which open its marks. A chip over the video asks for a missing
 // start mark.

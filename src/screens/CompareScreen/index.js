@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { ComparableRepList } from './ComparableRepList';
-import { RepCaption } from './RepCaption';
 import { AppBar, AppBarAction, Screen, useContentStyle } from '../../components';
 import { ClipPlayer } from '../../components/video/ClipPlayer';
 import { usePlayback } from '../../components/video/usePlayback';
@@ -14,6 +12,8 @@ import { getRepKey } from '../../domain/reps';
 import { selectComparableReps } from '../../redux/clipSelectors';
 import { selectRep, selectRepClip } from '../../redux/repSelectors';
 import { ClipFileGate } from '../shared/video/ClipFileGate';
+import { ComparableRepList } from './ComparableRepList';
+import { RepCaption } from './RepCaption';
 
 function Comparison({ reps, onChangeRep }) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { Fragment } from 'react';
 import { Divider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
-import { LockedCard } from './LockedCard';
 import { Card, FigureRow, useFormatter, useIsPremium } from '../../components';
 import { ChartPlaceholder } from '../../components/charts/ChartPlaceholder';
 import { REP_KINDS } from '../../domain/kinds';
@@ -12,6 +11,7 @@ import { selectHistory } from '../../redux/historySelectors';
 import { getRepKind } from '../../repKinds';
 import { AthleteHeader } from '../shared/AthleteCard';
 import { useRepPicker } from '../shared/usePickerSheet';
+import { LockedCard } from './LockedCard';
 
 // Athletes are never pooled: each has a row, which selects that athlete's charts.
 function AthleteRowsCard({ title, athleteGroups, getFigures, onSelectAthlete }) {

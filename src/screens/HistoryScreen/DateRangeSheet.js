@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { RangeCalendar } from './RangeCalendar';
 import { Button, Sheet, SheetContent, SheetFooter, Text, useFormatter } from '../../components';
+import { RangeCalendar } from './RangeCalendar';
 
 function DateRangeForm({ dateRange: initialDateRange, onChange, onDismiss }) {
   const { t, formatDateRange } = useFormatter();

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { DateRangeSheet } from './DateRangeSheet';
 import {
   Chip,
   ChipRow,
@@ -17,6 +16,7 @@ import {
   selectUnarchivedAthletes,
 } from '../../redux/athleteSelectors';
 import { createAthleteOption } from '../shared/athleteOptions';
+import { DateRangeSheet } from './DateRangeSheet';
 
 const PRESET_DAY_COUNTS = [7, 30, 90, 365];
 const CUSTOM_RANGE = 'custom';

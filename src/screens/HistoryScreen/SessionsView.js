@@ -1,12 +1,12 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { TrendCard } from './TrendCard';
 import { ListCardItem, SectionLabel, useFormatter } from '../../components';
 import { isSameLocalMonth } from '../../domain/dates';
 import { selectHistory } from '../../redux/historySelectors';
 import { CARD_GAP, SCREEN_PADDING } from '../../theme/metrics';
 import { SessionRow } from '../shared/SessionRow';
+import { TrendCard } from './TrendCard';
 
 export function SessionsView({ filter, presetDayCount, header, emptyState }) {
   const { formatMonth } = useFormatter();

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
-import { SquadTable } from './SquadTable';
 import { selectHistory } from '../../redux/historySelectors';
+import { SquadTable } from './SquadTable';
 
 export function SquadView({ filter, emptyState }) {
   const { categoryGroups } = useSelector((state) => selectHistory(state, filter));

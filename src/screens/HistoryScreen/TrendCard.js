@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { TrendChangeBadge } from './TrendChangeBadge';
 import { Card, Chip, ChipRow, Text, useFormatter, ValueText } from '../../components';
 import { ChartPlaceholder } from '../../components/charts/ChartPlaceholder';
 import { TrendChart } from '../../components/charts/TrendChart';
@@ -10,6 +9,7 @@ import { computeTrend } from '../../domain/history';
 import { getRepKind } from '../../repKinds';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { useSessionPicker } from '../shared/usePickerSheet';
+import { TrendChangeBadge } from './TrendChangeBadge';
 
 function LegendRow({ series: { athlete, overallValue }, measure }) {
   const { formatValue } = useFormatter();

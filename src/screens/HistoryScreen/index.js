@@ -2,12 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { AnalyticsView } from './AnalyticsView';
-import { FilterChips } from './FilterChips';
-import { SearchField } from './SearchField';
-import { SessionsView } from './SessionsView';
-import { SquadView } from './SquadView';
-import { useHistoryFilter } from './useHistoryFilter';
 import {
   AppBar,
   AppBarAction,
@@ -20,6 +14,12 @@ import { selectIsCoachMode } from '../../redux/athleteSelectors';
 import { selectHistory } from '../../redux/historySelectors';
 import { selectSessionLogs } from '../../redux/sessionSelectors';
 import { useSpreadsheetExport } from '../shared/useSpreadsheetExport';
+import { AnalyticsView } from './AnalyticsView';
+import { FilterChips } from './FilterChips';
+import { SearchField } from './SearchField';
+import { SessionsView } from './SessionsView';
+import { SquadView } from './SquadView';
+import { useHistoryFilter } from './useHistoryFilter';
 
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();

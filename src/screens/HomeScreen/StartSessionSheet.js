@@ -4,10 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AthletePicker } from './AthletePicker';
-import { ChartedSetRow } from './ChartedSetRow';
-import { LocationField } from './LocationField';
-import { SessionTypePicker } from './SessionTypePicker';
 import {
   Banner,
   Button,
@@ -24,6 +20,10 @@ import { isTextTooLong, MAX_LOCATION_LENGTH } from '../../domain/text';
 import { selectAvailableSetIds } from '../../redux/chartedSetSelectors';
 import { selectRecentLocations } from '../../redux/sessionSelectors';
 import { startSession } from '../../redux/sessionThunks';
+import { AthletePicker } from './AthletePicker';
+import { ChartedSetRow } from './ChartedSetRow';
+import { LocationField } from './LocationField';
+import { SessionTypePicker } from './SessionTypePicker';
 
 function StartSessionForm({ activeAthlete, onDismiss }) {
   const { t } = useTranslation();

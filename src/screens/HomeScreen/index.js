@@ -2,11 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { ActiveAthleteChip } from './ActiveAthleteChip';
-import { FirstSessionCard } from './FirstSessionCard';
-import { RecentFigures } from './RecentFigures';
-import { RecentSessions } from './RecentSessions';
-import { StartSessionSheet } from './StartSessionSheet';
 import {
   AppBar,
   AppBarAction,
@@ -20,6 +15,11 @@ import { FREE_REP_LIMIT } from '../../domain/repLimit';
 import { selectActiveAthlete } from '../../redux/athleteSelectors';
 import { selectActiveSessionLog, selectAthleteSessionLogs } from '../../redux/sessionSelectors';
 import { PlanRow } from '../shared/PlanRow';
+import { ActiveAthleteChip } from './ActiveAthleteChip';
+import { FirstSessionCard } from './FirstSessionCard';
+import { RecentFigures } from './RecentFigures';
+import { RecentSessions } from './RecentSessions';
+import { StartSessionSheet } from './StartSessionSheet';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();

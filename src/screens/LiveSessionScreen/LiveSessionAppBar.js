@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { SessionAthletesSheet } from './SessionAthletesSheet';
 import { AppBar, AppBarAction, Chip, ChipRow, joinTexts, useIsPremium } from '../../components';
 import { getRepLimit } from '../../domain/repLimit';
 import { getNextSeq } from '../../domain/reps';
 import { switchAthlete } from '../../redux/liveSessionThunks';
 import { selectUnarchivedSessionAthletes } from '../../redux/sessionSelectors';
+import { SessionAthletesSheet } from './SessionAthletesSheet';
 
 export function LiveSessionAppBar({ session, reps, athleteId, onEnd }) {
   const { t } = useTranslation();

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { useRewardedAd } from './useRewardedAd';
 import {
   Banner,
   Button,
@@ -24,6 +23,7 @@ import {
   MAX_EXTENSION_COUNT,
   REPS_PER_EXTENSION,
 } from '../../domain/repLimit';
+import { useRewardedAd } from './useRewardedAd';
 
 function LimitMeter({ repCount, repLimit }) {
   const { t } = useTranslation();

@@ -4,13 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ChartedSetProgress } from './ChartedSetProgress';
-import { EndSessionDialog, StaleSessionPrompt } from './EndSessionDialogs';
-import { LastRepRow } from './LastRepRow';
-import { LiveSessionAppBar } from './LiveSessionAppBar';
-import { RepLimitSheet } from './RepLimitSheet';
-import { useSaveRep } from './useSaveRep';
-import { VideoButton } from './VideoButton';
 import { Button, Screen, ScreenFooter, SegmentedControl } from '../../components';
 import { REP_KINDS } from '../../domain/kinds';
 import { selectAthlete } from '../../redux/athleteSelectors';
@@ -19,6 +12,13 @@ import { updateDraftRep } from '../../redux/liveSessionThunks';
 import { selectConfirmedLiveReps } from '../../redux/repSelectors';
 import { selectActiveSessionLog } from '../../redux/sessionSelectors';
 import { RepEditor } from '../../repKinds/RepEditor';
+import { ChartedSetProgress } from './ChartedSetProgress';
+import { EndSessionDialog, StaleSessionPrompt } from './EndSessionDialogs';
+import { LastRepRow } from './LastRepRow';
+import { LiveSessionAppBar } from './LiveSessionAppBar';
+import { RepLimitSheet } from './RepLimitSheet';
+import { useSaveRep } from './useSaveRep';
+import { VideoButton } from './VideoButton';
 
 function LiveSession({ session, draftRep }) {
   const { t } = useTranslation();

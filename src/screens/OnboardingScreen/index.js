@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { RoleStep } from './RoleStep';
 import {
   AppBar,
   Button,
@@ -15,6 +14,7 @@ import {
 import { completeOnboarding } from '../../redux/athleteThunks';
 import { AthleteFields } from '../shared/AthleteFields';
 import { useAthleteForm } from '../shared/useAthleteForm';
+import { RoleStep } from './RoleStep';
 
 export function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { PaywallLayout } from './PaywallLayout';
-import { PlanList } from './PlanList';
-import { useBillingRequest } from './useBillingRequest';
 import { Banner, Button, Text, useFormatter, useIsPremium } from '../../components';
 import { selectEntitlement } from '../../redux/entitlementSlice';
 import { purchasePlan, restorePurchases } from '../../redux/premiumThunks';
 import { useServices } from '../../services/ServicesContext';
 import { useManageSubscription } from '../shared/useManageSubscription';
+import { PaywallLayout } from './PaywallLayout';
+import { PlanList } from './PlanList';
+import { useBillingRequest } from './useBillingRequest';
 
 // Shown only while the user is not Premium, so a result means that nothing was granted.
 function TransactionBanner({ request: { type, result, errorCode }, onRetry }) {

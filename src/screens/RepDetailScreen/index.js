@@ -2,9 +2,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { RepPager } from './RepPager';
-import { RepVideo, RepVideoButtons } from './RepVideo';
-import { useVideoMenuItems } from './useVideoMenuItems';
 import {
   AppBar,
   AppBarAction,
@@ -27,6 +24,9 @@ import { DeleteRepDialog } from '../shared/DeleteRepDialog';
 import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { NoteCard } from '../shared/NoteCard';
 import { useRepVideo } from '../shared/video/useRepVideo';
+import { RepPager } from './RepPager';
+import { RepVideo, RepVideoButtons } from './RepVideo';
+import { useVideoMenuItems } from './useVideoMenuItems';
 
 function RepDetail({ rep, pagedReps, navigation }) {
   const formatter = useFormatter();

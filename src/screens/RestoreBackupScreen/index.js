@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useRestore } from './useRestore';
 import {
   AppBar,
   Banner,
@@ -19,6 +18,7 @@ import {
 } from '../../components';
 import { Bar } from '../../components/charts/BarList';
 import { countPlannedRecords } from '../../domain/backup/planRestore';
+import { useRestore } from './useRestore';
 
 function formatBackupError({ code, details }, t) {
   const record = details.collection && t(`restore.recordNames.${details.collection}`, details);

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { BackupRow } from './BackupRow';
-import { ChoiceSettingRow } from './ChoiceSettingRow';
-import { SpreadsheetRow } from './SpreadsheetRow';
-import { VideoStorageRow } from './VideoStorageRow';
 import { AppBar, ListCard, ListRow, Screen, ScreenContent, SectionLabel } from '../../components';
 import { FIELD_MARKINGS } from '../../domain/fieldMarkings';
 import { FREE_REP_LIMIT, MAX_EXTENSION_COUNT, REPS_PER_EXTENSION } from '../../domain/repLimit';
@@ -11,6 +7,10 @@ import { UNITS } from '../../domain/units';
 import { LANGUAGES } from '../../i18n';
 import { PlanRow } from '../shared/PlanRow';
 import { useManageSubscription } from '../shared/useManageSubscription';
+import { BackupRow } from './BackupRow';
+import { ChoiceSettingRow } from './ChoiceSettingRow';
+import { SpreadsheetRow } from './SpreadsheetRow';
+import { VideoStorageRow } from './VideoStorageRow';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
 
-import { CardFrame } from './CardFrame';
 import { Card, FigureRow, joinTexts, useFormatter } from '../../components';
 import { filterRepsByAthlete } from '../../domain/reps';
 import { selectAthlete } from '../../redux/athleteSelectors';
@@ -10,6 +9,7 @@ import { formatPositions } from '../shared/athleteOptions';
 import { AthleteTotals } from '../shared/AthleteTotals';
 import { CategoryCards } from '../shared/CategoryCards';
 import { RECENT_DAY_COUNT, useRecentActivity } from '../shared/useRecentActivity';
+import { CardFrame } from './CardFrame';
 
 // Shows one athlete's charts, or with a null athleteId the totals of all the session's athletes.
 export function SessionCard({ sessionId, athleteId }) {

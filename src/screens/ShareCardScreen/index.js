@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { ProfileCard, SessionCard } from './cardContents';
 import {
   AppBar,
   Button,
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { SHEET_RADIUS } from '../../theme/metrics';
+import { ProfileCard, SessionCard } from './cardContents';
 
 // Previews the card of route.params.sessionId, or without one the card of route.params.athleteId.
 export function ShareCardScreen({ route }) {

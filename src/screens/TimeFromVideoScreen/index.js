@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ClipSpeedChip } from './ClipSpeedChip';
-import { MarkButton } from './MarkButton';
-import { MeasuredTime } from './MeasuredTime';
 import { AppBar, Button, FormExitGuard, Screen, useContentStyle } from '../../components';
 import { KeepTimeDialog } from '../../components/Stopwatch/KeepTimeDialog';
 import { ClipPlayer } from '../../components/video/ClipPlayer';
@@ -19,6 +16,9 @@ import { selectRep, selectRepClip } from '../../redux/repSelectors';
 import { updateRep } from '../../redux/repThunks';
 import { useServices } from '../../services/ServicesContext';
 import { ClipFileGate } from '../shared/video/ClipFileGate';
+import { ClipSpeedChip } from './ClipSpeedChip';
+import { MarkButton } from './MarkButton';
+import { MeasuredTime } from './MeasuredTime';
 
 // route.params is the key of a saved or draft rep that has a clip. A mark is stored as it is set,
 // and the rep's time changes only with "Use this time".

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { AthleteCard } from './AthleteCard';
 import { FigureRow, Text, useFormatter } from '../../components';
 import { groupRepsByCategory } from '../../domain/categories';
 import { getRepKind } from '../../repKinds';
+import { AthleteCard } from './AthleteCard';
 
 export function AthleteTotals({ athlete, reps, onPress }) {
   const formatter = useFormatter();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { getDeletionCounts } from './deletionText';
 import { Dialog } from '../../components';
 import { getAthleteReps } from '../../domain/reps';
 import { selectAthleteSessionLogs } from '../../redux/sessionSelectors';
+import { getDeletionCounts } from './deletionText';
 
 export function DeleteAthleteDialog({ athlete, onConfirm, onCancel }) {
   const { t } = useTranslation();

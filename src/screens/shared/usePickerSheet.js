@@ -4,10 +4,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { RepRow } from './RepRow';
-import { navigateToSession, SessionRow } from './SessionRow';
 import { Sheet, useFormatter } from '../../components';
 import { getRepKey } from '../../domain/reps';
+import { RepRow } from './RepRow';
+import { navigateToSession, SessionRow } from './SessionRow';
 
 function usePickerSheet({ titleKey, openItem, renderItem }) {
   const { t } = useFormatter();

@@ -1,9 +1,6 @@
 // The user's operations in the fault test. Each takes { store, random, clipFiles, confirmedRepIds }
 // and does nothing when the app would not offer it. A rep joins confirmedRepIds when it is reported
 // as saved, and leaves when its deletion is requested.
-import { restoreRecords } from './backups';
-import { createClip } from './clips';
-import { getReps } from './state';
 import { createSampleOutcome } from '../../../dev/sampleData/sampleOutcomes';
 import { createSampleSeason } from '../../../dev/sampleData/sampleSeason';
 import { CATEGORIES } from '../../../src/domain/categories';
@@ -28,6 +25,9 @@ import {
   startSession,
 } from '../../../src/redux/sessionThunks';
 import { NOW } from '../../support/records';
+import { restoreRecords } from './backups';
+import { createClip } from './clips';
+import { getReps } from './state';
 
 const BACKUP_RECORDS = createSampleSeason({
   endTimeMs: Date.parse(NOW),

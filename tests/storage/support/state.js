@@ -1,7 +1,7 @@
 import { saveDraftRep, updateDraftRep } from '../../../src/redux/liveSessionThunks';
 import { selectSessionLogs } from '../../../src/redux/sessionSelectors';
 
-export const selectAllReps = (state) => selectSessionLogs(state).flatMap((log) => log.reps);
+const selectAllReps = (state) => selectSessionLogs(state).flatMap((log) => log.reps);
 
 export const getReps = (store) => selectAllReps(store.getState());
 

@@ -1,11 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { createClipFiles } from './clips';
 import { createMemoryStorage } from '../../../dev/memoryStorage';
 import { selectAthletes } from '../../../src/redux/athleteSelectors';
 import { selectSessionLogs } from '../../../src/redux/sessionSelectors';
 import { createId } from '../../../src/services/createId';
 import { launchStore } from '../../support/store';
+import { createClipFiles } from './clips';
 
 // Maps the id of each visible athlete, rep and check-in to its JSON text.
 const getRecordTexts = weakMapMemoize((state) => {

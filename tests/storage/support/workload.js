@@ -1,14 +1,14 @@
 import { range, shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
 
-import { createClipFiles } from './clips';
-import { createInterceptedStorage } from './interceptedStorage';
-import { OPERATIONS } from './operations';
 import { createRandom } from '../../../dev/sampleData/random';
 import { selectFailedWrite } from '../../../src/redux/storageStatusSlice';
 import { retryFailedWrite } from '../../../src/redux/storageThunks';
 import { NOW } from '../../support/records';
 import { launchStore } from '../../support/store';
+import { createClipFiles } from './clips';
+import { createInterceptedStorage } from './interceptedStorage';
+import { OPERATIONS } from './operations';
 
 const OPERATIONS_PER_FAILURE = 3;
 

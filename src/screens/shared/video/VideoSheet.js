@@ -4,8 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { Banner, Button, IconTile, ListRow, Sheet, SheetContent, Text } from '../../../components';
-import { useAppStateChange } from '../../../components';
+import {
+  Banner,
+  Button,
+  IconTile,
+  ListRow,
+  Sheet,
+  SheetContent,
+  Text,
+  useAppStateChange,
+} from '../../../components';
 import { MAX_CLIP_DURATION_SEC } from '../../../domain/clips';
 import { getRepKey } from '../../../domain/reps';
 import { useServices } from '../../../services/ServicesContext';

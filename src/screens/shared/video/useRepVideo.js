@@ -2,9 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useVideoCapture } from './useVideoCapture';
-import { VideoSheet } from './VideoSheet';
-import { formatDuration, formatFileSize } from './videoText';
 import { Dialog } from '../../../components';
 import { useClipUri } from '../../../components/video/useClipUri';
 import { MAX_CLIP_DURATION_SEC } from '../../../domain/clips';
@@ -12,6 +9,9 @@ import { getRepKey } from '../../../domain/reps';
 import { selectRepClip } from '../../../redux/repSelectors';
 import { setRepClip } from '../../../redux/repThunks';
 import { useServices } from '../../../services/ServicesContext';
+import { useVideoCapture } from './useVideoCapture';
+import { VideoSheet } from './VideoSheet';
+import { formatDuration, formatFileSize } from './videoText';
 
 function useFailureBanner({ failure, clearFailure, recordMutedVideo }) {
   const { t } = useTranslation();
