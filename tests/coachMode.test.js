@@ -108,3 +108,17 @@ describe('with rotation on', () => {
     expect(getControl('Mateo')).toBeChecked();
   });
 });
+
+test('does not rotate back to an archived athlete on undo', async () => {
+  await renderApp({
+    records: createActiveSessionRecords({
+      athletes: [{ ...KICKER, archived: true }, PUNTER],
+      session: { rotatesAthletes: true },
+      repCount: 1,
+    }),
+  });
+
+  await pressButton('Undo');
+
+  expect(getControl('Save rep for Jordan')).toBeOnTheScreen();
+});

@@ -18,7 +18,7 @@ export const draftSlice = createSlice({
     draftDefaultsStored(state) {
       state.defaultsByAthleteId[state.rep.athleteId] = getDraftDefaults(state.rep);
     },
-    // Unlike repUpdated, this leaves alone the saved rep that has the draft's id during its write.
+    // Unlike repUpdated, this does not modify the saved rep that has the draft's id during its write.
     draftChanged(state, { payload: changes }) {
       Object.assign(state.rep, changes);
     },

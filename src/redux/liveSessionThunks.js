@@ -3,6 +3,7 @@ import { createRepFromDraft, hasOutcome } from '../domain/draftRep';
 import { isPremiumActive } from '../domain/entitlement';
 import { getRepLimit, isRepLimitReached } from '../domain/repLimit';
 import { getNextSeq, getRepKey, hasRequiredValues } from '../domain/reps';
+import { selectAthlete } from './athleteSelectors';
 import { commitAction } from './commitThunks';
 import { draftChanged, selectDraftClip, selectDraftRep } from './draftSlice';
 import { assignDraft, startNextDraft } from './draftThunks';
@@ -64,10 +65,11 @@ export const saveDraftRep =
     return 'saved';
   };
 
-// With rotation on, the turn goes back to the athlete of the removed rep.
+// With rotatesAthletes, an empty draft is assigned to rep.athleteId.
 export const undoRep = (rep) => (dispatch, getState) => {
   const { session } = selectActiveSessionLog(getState());
-  if (session.rotatesAthletes && !hasOutcome(selectDraftRep(getState()))) {
+  const { archived } = selectAthlete(getState(), rep.athleteId);
+  if (session.rotatesAthletes && !archived && !hasOutcome(selectDraftRep(getState()))) {
     dispatch(assignDraft(rep.athleteId));
   }
   return dispatch(deleteRep(getRepKey(rep)));

@@ -1,6 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { draftCleared } from './draftSlice';
+import { draftCleared, draftStarted } from './draftSlice';
+
+// The next successful write clears a 'change' failure.
+function downgradeRepFailure(state) {
+  if (state.failedWrite === 'rep') state.failedWrite = 'change';
+}
 
 // Not persisted.
 export const storageStatusSlice = createSlice({
@@ -28,13 +33,13 @@ export const storageStatusSlice = createSlice({
       if (state.failedWrite !== 'rep') state.failedWrite = failedWrite;
     },
     writeSucceeded(state) {
-      state.failedWrite = null;
+      // A rep stays unsaved however many other writes succeed.
+      if (state.failedWrite === 'change') state.failedWrite = null;
     },
+    repRetryCancelled: downgradeRepFailure,
   },
   extraReducers: (builder) =>
-    builder.addCase(draftCleared, (state) => {
-      if (state.failedWrite === 'rep') state.failedWrite = 'change';
-    }),
+    builder.addCase(draftStarted, downgradeRepFailure).addCase(draftCleared, downgradeRepFailure),
 });
 
 export const {
@@ -43,6 +48,7 @@ export const {
   unreadableRowsAcknowledged,
   writeFailed,
   writeSucceeded,
+  repRetryCancelled,
 } = storageStatusSlice.actions;
 
 export const selectLoadStatus = (state) => state.storageStatus.loadStatus;

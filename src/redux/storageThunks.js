@@ -4,6 +4,7 @@ import { reconcileActiveSession } from './sessionThunks';
 import {
   loadFailed,
   loadSucceeded,
+  repRetryCancelled,
   selectFailedWrite,
   selectLoadStatus,
 } from './storageStatusSlice';
@@ -31,6 +32,7 @@ export const retryFailedWrite = () => async (dispatch, getState) => {
   if (selectFailedWrite(getState()) === 'rep') {
     const saveResult = await dispatch(saveDraftRep());
     if (saveResult === 'writeFailed' || saveResult === 'inProgress') return;
+    if (saveResult !== 'saved') dispatch(repRetryCancelled());
   }
   await dispatch(purgeDeletedRecords());
 };
