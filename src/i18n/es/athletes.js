@@ -12,7 +12,7 @@ export default {
     archive: 'Archivar',
     unarchive: 'Desarchivar',
     archived: 'Archivados',
-    archivedOne: 'En archivo',
+    archivedOne: 'Archivado',
     archivedHint: 'Fuera de las sesiones, siguen en el Historial',
     archivedCount_one: '{{count, number}} atleta, sigue en el Historial',
     archivedCount_other: '{{count, number}} atletas, siguen en el Historial',
@@ -49,7 +49,7 @@ export default {
   bests: {
     title: 'Mejores marcas',
     emptyTitle: 'Aún no hay marcas',
-    emptyMessage: 'Registra una sesión para poner las primeras.',
+    emptyMessage: 'Registra una sesión para establecer las primeras.',
     previous: 'La marca anterior era {{value}}',
     names: {
       longestMake: 'Gol más largo',
@@ -69,7 +69,7 @@ export default {
       puntDistance: 'Nuevo despeje más largo: {{value}}',
       puntHangtime: 'Récord de vuelo de despeje: {{value}}',
       puntSnap: 'Récord de centro de despeje: {{value}}',
-      fgSnap: 'Récord de centro de gol: {{value}}',
+      fgSnap: 'Récord de centro de gol de campo: {{value}}',
     },
   },
 };

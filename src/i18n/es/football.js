@@ -153,7 +153,8 @@ export default {
     week: 'Semana del {{date}}: {{reps}}',
     noPlacements:
       'Aún no hay colocaciones. Toca la cuadrícula donde cae el balón para verlas aquí.',
-    noTargetCells: 'Aún no hay precisión. Toca el blanco donde llega el centro para verla aquí.',
+    noTargetCells:
+      'Aún no hay datos de precisión. Toca el blanco donde llega el centro para verlos aquí.',
     noDirections:
       'Aún no hay direcciones. Elige izquierda, en medio o derecha en un despeje para ver el reparto.',
     noScatter: 'Registra una salida con distancia y tiempo de vuelo para verla aquí.',

@@ -8,7 +8,7 @@ export default {
     athlete: 'Atleta',
     allAthletes: 'Todos los atletas',
     allKinds: 'Todo tipo',
-    allTime: 'Siempre',
+    allTime: 'Todas las fechas',
     dateRange: 'Periodo',
     chooseDates: 'Elegir fechas',
     chooseDatesHint: 'Toca el primer día y luego el último.',
@@ -28,7 +28,7 @@ export default {
     noMatchMessage: 'No hay reps con estos filtros.',
     clearFilters: 'Quitar filtros',
     change: '{{change}} vs. {{dayCount}} días previos',
-    noChange: 'Igual que {{dayCount}} días previos',
+    noChange: 'Igual que en los {{dayCount}} días previos',
     sessionsPerPoint: 'Cada punto abarca hasta {{sessionCount}} sesiones.',
     trends: {
       fg: 'Efectividad',
@@ -46,10 +46,10 @@ export default {
     scatter: 'Tiempo de vuelo y distancia',
     netDirection: 'Dirección neta',
     evenSplit: 'Parejo a ambos lados',
-    leansLeft_one: '{{count, number}} punto a la izquierda',
-    leansLeft_other: '{{count, number}} puntos a la izquierda',
-    leansRight_one: '{{count, number}} punto a la derecha',
-    leansRight_other: '{{count, number}} puntos a la derecha',
+    leansLeft_one: 'Tiende a la izquierda por {{count, number}} punto',
+    leansLeft_other: 'Tiende a la izquierda por {{count, number}} puntos',
+    leansRight_one: 'Tiende a la derecha por {{count, number}} punto',
+    leansRight_other: 'Tiende a la derecha por {{count, number}} puntos',
     unlock: 'Desbloquear con Premium',
     advanced: {
       kickoff: {

@@ -21,7 +21,7 @@ export default {
     watchAd: 'Ver anuncio por +{{repCount}} reps',
     loadingAd: 'Cargando anuncio…',
     adUnavailable: 'Anuncio no disponible: intenta de nuevo o hazte Premium',
-    adClosed: 'El anuncio se cerró antes. Velo completo para obtener las reps.',
+    adClosed: 'El anuncio se cerró antes de terminar. Míralo completo para obtener las reps.',
   },
   paywall: {
     title: 'Hashmark Premium',
@@ -48,7 +48,7 @@ export default {
       month: 'Suscribirme por {{price}} al mes',
     },
     restore: 'Restaurar compras',
-    terms: 'Se renueva hasta que la canceles en la tienda.',
+    terms: 'La suscripción se renueva hasta que la canceles.',
     loadingPlans: 'Cargando planes…',
     noPlans: 'La tienda no tiene planes disponibles por ahora.',
     active: 'Premium está activo. Disfruta tus reps ilimitadas.',

@@ -18,7 +18,7 @@ export default {
       title: 'Marcas del campo',
       labels: {
         highSchool: 'Preparatoria',
-        college: 'Universitario',
+        college: 'Universidad',
         pro: 'Profesional',
       },
       hints: {

@@ -20,7 +20,7 @@ export default {
     lowStorageTitle: 'Queda poco espacio',
     lowStorageMessage:
       'A tu teléfono le quedan {{size}} y la grabación podría no caber. Libera espacio o borra videos anteriores en Ajustes.',
-    recordAnyway: 'Grabar así',
+    recordAnyway: 'Grabar de todos modos',
     missingTitle: 'No se encontró el video',
     missingMessage: 'Su archivo ya no está en este teléfono. La rep y sus tiempos están a salvo.',
     unlink: 'Desvincular video',
@@ -120,8 +120,8 @@ export default {
     shortLabels: { 1: 'Normal', 4: 'Lenta 4×', 8: 'Lenta 8×' },
     hints: {
       1: 'Tan rápido como en la vida real',
-      4: 'Grabado a 120 fps. Pon ambas marcas en la parte lenta.',
-      8: 'Grabado a 240 fps. Pon ambas marcas en la parte lenta.',
+      4: 'Grabado a 120 cuadros/s. Pon ambas marcas en la parte lenta.',
+      8: 'Grabado a 240 cuadros/s. Pon ambas marcas en la parte lenta.',
     },
   },
   videoComparison: {
