@@ -11,7 +11,7 @@ const SETTINGS_KEY = 'devSettings';
 // Holds the services of the dev entry and the operations of its controls.
 export function createDevEnvironment(createPlatformServices) {
   const devSettings = createDevSettings();
-  const platformServices = createPlatformServices(devSettings);
+  const platformServices = createPlatformServices();
   const { storage } = platformServices;
   const services = {
     ...platformServices,

@@ -92,7 +92,7 @@ describe('with Premium', () => {
     expect(screen.getByText('Kickoff · Rep 3')).toBeOnTheScreen();
   });
 
-  test('says which way the punts lean', async () => {
+  test('shows the net punt direction', async () => {
     await openAnalytics({
       reps: ['L', 'L', 'M', 'R'].map((direction) => createPuntRep({ direction })),
       entitlement,

@@ -157,7 +157,7 @@ describe('after a lapse in a session of 60 reps', () => {
     expect(screen.getByText('60 of 20 free reps')).toBeOnTheScreen();
   });
 
-  test('offers no ad, because none could make room', async () => {
+  test('offers no ad, because repCount exceeds the highest limit', async () => {
     await pressButton('Made', 'Save rep');
 
     expect(getControl('Go Premium')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { createActiveSessionRecords, createFieldGoalRep, createSession } from '.
 const earlierSessions = [createSession({ id: 'old', startedAt: '2027-01-02T18:00:00.000Z' })];
 const earlierMake = createFieldGoalRep({ sessionId: 'old', yardLine: 19 });
 
-test('appear in the last-rep strip', async () => {
+test('appear in the last-rep row', async () => {
   await renderApp({
     records: createActiveSessionRecords({ earlierSessions, reps: [earlierMake] }),
   });

@@ -37,7 +37,7 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
-test('words the second step for a coach', async () => {
+test('shows the coach text on the second step', async () => {
   await renderApp();
 
   await pressButton(/I’m a coach/, 'Continue');

@@ -72,7 +72,7 @@ describe('recording', () => {
     expect(videoDevice.services.compressor.compressVideo).toHaveBeenCalledTimes(1);
   });
 
-  test('keeps what was filmed when the app goes to the background', async () => {
+  test('saves the partial recording when the app goes to the background', async () => {
     await renderLiveSession();
     await pressButton('Add video', 'Record', 'Start recording');
 

@@ -23,7 +23,6 @@ export function Button({
   variant = 'accent',
   isSmall = false,
   isLoading = false,
-
   numberOfLines,
   style,
   ...touchableProps

@@ -21,7 +21,7 @@ const VARIANT_COLORS = {
   },
 };
 
-// variant names what the chip stands on. Pass isSelected together with the role 'radio' or 'checkbox'.
+// variant names the background behind the chip. Pass isSelected together with the role 'radio' or 'checkbox'.
 export function Chip({
   label,
   athlete,

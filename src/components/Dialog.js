@@ -17,7 +17,6 @@ export function DialogWindow({
   isDestructive = false,
   onConfirm,
   onCancel,
-  onDismiss = onCancel,
   children,
 }) {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function DialogWindow({
       <View style={styles.fill}>
         <Modal
           visible
-          onDismiss={onDismiss}
+          onDismiss={onCancel}
           overlayAccessibilityLabel={t('common.dismiss')}
           contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
         >

@@ -14,7 +14,6 @@ export function ListRow({
   icon,
   leading,
   value,
-  valueColor = 'primary',
   trailing,
   onPress,
   trailingIcon = onPress && !value && !trailing ? 'chevron-right' : null,
@@ -33,7 +32,7 @@ export function ListRow({
         )}
       </View>
       {Boolean(value) && (
-        <Text variant="bodyStrong" color={valueColor} align="right" isCompact style={styles.value}>
+        <Text variant="bodyStrong" color="primary" align="right" isCompact style={styles.value}>
           {value}
         </Text>
       )}

@@ -9,7 +9,6 @@ import { TextField } from './TextField';
 function NumberDialogWindow({
   title,
   label,
-  hint,
   initialText,
   parseInput,
   errorValues,
@@ -42,7 +41,6 @@ function NumberDialogWindow({
     >
       <TextField
         label={label}
-        hint={hint}
         value={text}
         errorMessage={error && t(`inputErrors.${error}`, errorValues)}
         inputMode="decimal"

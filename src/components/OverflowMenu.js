@@ -41,7 +41,6 @@ export function OverflowMenu({ items, icon = 'dots-vertical', label }) {
             {items.filter(Boolean).map((item) => (
               <ListRow
                 key={item.label}
-
                 leading={
                   <Icon name={item.icon} color={item.isDestructive ? 'error' : 'textSecondary'} />
                 }

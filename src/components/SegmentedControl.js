@@ -40,7 +40,6 @@ export function SegmentedControl({ label, options, value, onChange, isOptional =
               variant="bodyStrong"
               color={isSelected ? 'onPrimary' : 'textSecondary'}
               align="center"
-
               isCompact
             >
               {option.label}

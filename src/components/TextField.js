@@ -8,9 +8,9 @@ import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 // No field sets maxLength, which would silently cut pasted text. Callers pass errorMessage instead.
-export function TextField({ label, value, hint, errorMessage, counter, style, ...textInputProps }) {
+export function TextField({ label, value, errorMessage, counter, ...textInputProps }) {
   const { colors } = useTheme();
-  const message = errorMessage || hint;
+
   useAnnouncement(errorMessage);
 
   return (
@@ -25,18 +25,18 @@ export function TextField({ label, value, hint, errorMessage, counter, style, ..
         error={Boolean(errorMessage)}
         placeholderTextColor={colors.textSecondary}
         outlineStyle={styles.outline}
-        style={[{ backgroundColor: colors.surface }, style]}
+        style={{ backgroundColor: colors.surface }}
         {...textInputProps}
       />
-      {Boolean(message || counter) && (
+      {Boolean(errorMessage || counter) && (
         <View style={styles.messageRow}>
           <Text
             role={errorMessage ? 'alert' : undefined}
             variant="secondary"
-            color={errorMessage ? 'error' : 'textSecondary'}
+            color="error"
             style={styles.message}
           >
-            {message}
+            {errorMessage}
           </Text>
           <Text variant="secondary" color="textSecondary">
             {counter}

@@ -47,7 +47,8 @@ function createValueFormatter({ t, locale, units }) {
   // Returns { text, unit }, such as { text: '44', unit: 'yd' }.
   function formatParts(value, measure) {
     if (value === null) return { text: NO_DATA_TEXT, unit: '' };
-    const { isDistance, unit = isDistance && units, prefix = '' } = MEASURES[measure];
+    const { isDistance, prefix = '' } = MEASURES[measure];
+    const unit = isDistance ? units : MEASURES[measure].unit;
     const number = isDistance ? convertFromYards(value, units) : value;
     return { text: prefix + formatNumber(number, measure), unit: unit ? t(`units.${unit}`) : '' };
   }

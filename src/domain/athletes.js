@@ -25,12 +25,9 @@ export function getLeastUsedColorIndex(athletes) {
   );
 }
 
-function splitName(name) {
-  return name.split(/\s+/);
-}
-
 export function getInitials(name) {
-  return splitName(name)
+  return name
+    .split(/\s+/)
     .slice(0, 2)
     .map(([firstCharacter]) => firstCharacter.toUpperCase())
     .join('');

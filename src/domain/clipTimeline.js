@@ -4,15 +4,13 @@
 // clip. leadTrack is the track that ends last, and its player reports the position.
 import { greatest, max, min } from 'd3-array';
 
+import { clampNumber } from './numbers';
+
 const DEFAULT_FRAME_RATE = 30;
 
 // The frame rate of a file is nominal, and null or 0 when the file declares none.
 export function getFrameRate(clip) {
   return clip.frameRate || DEFAULT_FRAME_RATE;
-}
-
-export function clampNumber(number, minimum, maximum) {
-  return Math.max(minimum, Math.min(number, maximum));
 }
 
 function getTrackEndSec({ clip, offsetSec, timeScale }) {
@@ -26,6 +24,7 @@ function createTimeline(tracks, markPositionsSec) {
   const leadTrack = greatest(tracks, getTrackEndSec);
   return {
     frameRate,
+    // Unary minus would give -0.
     firstFrameIndex: 0 - Math.round(leadInSec * frameRate),
     lastFrameIndex: Math.max(0, Math.round(getTrackEndSec(leadTrack) * frameRate) - 1),
     markPositionsSec,

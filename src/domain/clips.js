@@ -21,6 +21,9 @@ export function isStorageFull(freeBytes) {
 }
 
 // source is 'camera' or 'library'. metadata is { durationSec, sizeBytes, frameRate, aspectRatio }.
+// The compressor outputs at most 60 fps, which would discard the precision of a high-speed video.
+const MIN_HIGH_FRAME_RATE = 100;
+
 export function createClip({ id, repId, source, metadata }) {
   return {
     id,
@@ -29,7 +32,8 @@ export function createClip({ id, repId, source, metadata }) {
     fileUri: `clips/${id}.mp4`,
     ...metadata,
     compressed: false,
-    compressionAttemptsLeft: MAX_COMPRESSION_ATTEMPTS,
+    compressionAttemptsLeft:
+      metadata.frameRate >= MIN_HIGH_FRAME_RATE ? 0 : MAX_COMPRESSION_ATTEMPTS,
     slowMotionFactor: source === 'camera' ? 1 : null,
     startTimeSec: null,
     endTimeSec: null,

@@ -13,6 +13,7 @@ import { computePercentage, computeSplit, getRecordedValues } from './statistics
 const MIN_PATTERN_MISS_COUNT = 8;
 const MIN_PATTERN_PERCENTAGE = 75;
 
+// A cache, because a history has far more kicks than there are yard lines.
 const bandIdsByYardLine = {};
 const getBandId = ({ yardLine }) => (bandIdsByYardLine[yardLine] ??= getDistanceBandId(yardLine));
 
@@ -64,6 +65,6 @@ export function computeMissTendency(reps) {
   return {
     missSplit: computeSplit(missDirs, MISS_DIRECTIONS),
     pattern: greatest(patterns, (pattern) => pattern.count) ?? null,
-    requiredMissCount: Math.max(0, MIN_PATTERN_MISS_COUNT - missDirs.length),
+    remainingMissCount: Math.max(0, MIN_PATTERN_MISS_COUNT - missDirs.length),
   };
 }

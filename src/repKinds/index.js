@@ -21,13 +21,18 @@
 // Values of an entry:
 //   trend                      { measure, isLowerBetter } of the kind's computeTrendValue rule
 //   squadColumns               [{ id, measure, isCounted(rep), computeValue(reps, units),
-//                              isLowerBetter, isPremium }]
-import { fieldGoalKind } from './fieldGoal';
-import { kickoffKind } from './kickoff';
-import { puntKind } from './punt';
-import { snapKind } from './snap';
+//                              isLowerBetter, requiresPremium }]
+import { fieldGoalRepKind } from './fieldGoal';
+import { kickoffRepKind } from './kickoff';
+import { puntRepKind } from './punt';
+import { snapRepKind } from './snap';
 
-const repKinds = { fg: fieldGoalKind, kickoff: kickoffKind, punt: puntKind, snap: snapKind };
+const repKinds = {
+  fg: fieldGoalRepKind,
+  kickoff: kickoffRepKind,
+  punt: puntRepKind,
+  snap: snapRepKind,
+};
 
 export function getRepKind(kind) {
   return repKinds[kind];

@@ -12,7 +12,7 @@ import {
   PUNTER,
 } from '../support/records';
 import { createTestStore } from '../support/store';
-import { createClip, createClipFiles } from './support/clips';
+import { createStoredClip, createClipFiles } from './support/clips';
 import { createInterceptedStorage, failWrites } from './support/interceptedStorage';
 import { getRepIds, getRowKeys } from './support/state';
 
@@ -30,7 +30,7 @@ async function createStoreWithClips() {
       createFieldGoalRep({ videoId: 'second', athleteId: 'jordan' }),
       createFieldGoalRep({ sessionId: 'solo' }),
     ],
-    clips: [createClip('first', 'rep-1'), createClip('second', 'rep-2')],
+    clips: [createStoredClip('first', 'rep-1'), createStoredClip('second', 'rep-2')],
   });
   const storage = createInterceptedStorage();
   const environment = await createTestStore({ records, storage, services: { clipFiles } });
@@ -100,7 +100,7 @@ test('deletes the file of the draft rep when the session ends', async () => {
   const { store, clipFiles, getFileUris } = await createStoreWithClips();
   const draftRep = selectDraftRep(store.getState());
   clipFiles.fileUris.add('clips/draft.mp4');
-  await store.dispatch(setRepClip(getRepKey(draftRep), createClip('draft', draftRep.id)));
+  await store.dispatch(setRepClip(getRepKey(draftRep), createStoredClip('draft', draftRep.id)));
 
   await store.dispatch(endSession('session'));
 
@@ -112,7 +112,7 @@ test('deletes the file of a clip that arrives after its rep was deleted', async 
   await store.dispatch(deleteRep(KICKER_REP_KEY));
   clipFiles.fileUris.add('clips/late.mp4');
 
-  await store.dispatch(setRepClip(KICKER_REP_KEY, createClip('late', 'rep-1')));
+  await store.dispatch(setRepClip(KICKER_REP_KEY, createStoredClip('late', 'rep-1')));
 
   expect(getFileUris()).toEqual(['clips/second.mp4']);
 });

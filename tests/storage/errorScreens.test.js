@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMemoryStorage } from '../../dev/memoryStorage';
 import { writeRecords } from '../../src/redux/persistence';
 import { advanceTime, doubleTapButton, pressButton, queryControl, renderApp } from '../support/app';
+import { createMemoryStorage } from '../support/memoryStorage';
 import { createActiveSessionRecords, createAthleteRecords } from '../support/records';
 
 const REP_ERROR = /^Couldn’t save this rep/;
@@ -96,4 +96,15 @@ describe('a failed write', () => {
 
     expect(screen.getByText('1 of 20 free reps')).toBeOnTheScreen();
   });
+});
+
+test('keeps the error of an unsaved rep after another write succeeds', async () => {
+  const { devSettings } = await renderApp({ records: createActiveSessionRecords() });
+  devSettings.setValues({ storageWrites: 'fail' });
+  await pressButton('Made', 'Save rep');
+  devSettings.setValues({ storageWrites: 'succeed' });
+
+  await pressButton('Left hash');
+
+  expect(screen.getByText(REP_ERROR)).toBeOnTheScreen();
 });

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMemoryStorage } from '../../dev/memoryStorage';
 import { selectAthletes } from '../../src/redux/athleteSelectors';
 import { selectDraftClip, selectDraftRep } from '../../src/redux/draftSlice';
 import { selectEntitlement } from '../../src/redux/entitlementSlice';
@@ -10,6 +9,7 @@ import { selectSettings } from '../../src/redux/settingsSlice';
 import { selectUnreadableRowCount } from '../../src/redux/storageStatusSlice';
 import version1Rows from '../fixtures/storage-v1.json';
 import { renderApp } from '../support/app';
+import { createMemoryStorage } from '../support/memoryStorage';
 import { createTestStore } from '../support/store';
 import { getReps } from './support/state';
 

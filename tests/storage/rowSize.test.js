@@ -16,7 +16,7 @@ import {
   repeatRep,
 } from '../support/records';
 import { createTestStore } from '../support/store';
-import { createClip } from './support/clips';
+import { createStoredClip } from './support/clips';
 import { createInterceptedStorage, recordWrites } from './support/interceptedStorage';
 import { getReps, getRowKeys, saveFieldGoal } from './support/state';
 
@@ -80,7 +80,7 @@ test('keeps pages under 1 MB when every rep has the largest note and a clip', as
   const reps = range(1000).map((index) =>
     createFieldGoalRep({ id: createLongId(index), videoId: `clip-${index}`, note: LARGEST_NOTE }),
   );
-  const clips = reps.map((rep) => createClip(rep.videoId, rep.id));
+  const clips = reps.map((rep) => createStoredClip(rep.videoId, rep.id));
 
   const { storage } = await createTestStore({ records: createSessionRecords({ reps, clips }) });
 
@@ -109,7 +109,7 @@ test('keeps a session under 1 MB when a full squad checks in with the largest no
 
 test('keeps file deletion rows under 1 MB when 15,000 clips are removed', async () => {
   const records = createSessionRecords({ reps: repeatRep(15_000, createFieldGoalRep()) });
-  const clips = records.reps.map((rep) => createClip(createLongId(rep.id), rep.id));
+  const clips = records.reps.map((rep) => createStoredClip(createLongId(rep.id), rep.id));
   const storage = createInterceptedStorage();
   const services = { clipFiles: { deleteFile: async () => {} } };
   const { store } = await createTestStore({ records: { ...records, clips }, storage, services });

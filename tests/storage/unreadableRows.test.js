@@ -8,12 +8,12 @@ import { selectLoadStatus, selectUnreadableRowCount } from '../../src/redux/stor
 import { createActiveSessionRecords, createFieldGoalRep, NOW } from '../support/records';
 import { createTestStore } from '../support/store';
 import { restoreRecords } from './support/backups';
-import { createClip, createClipFiles } from './support/clips';
+import { createStoredClip, createClipFiles } from './support/clips';
 import { getRepIds, getReps, saveFieldGoal } from './support/state';
 
 const RECORDS = createActiveSessionRecords({
   reps: [createFieldGoalRep({ videoId: 'clip' }), createFieldGoalRep()],
-  clips: [createClip('clip', 'rep-1')],
+  clips: [createStoredClip('clip', 'rep-1')],
 });
 
 const ROW_KEYS = {

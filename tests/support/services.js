@@ -1,9 +1,9 @@
 import { createDevSettings } from '../../dev/devSettings';
 import { createFakeServices } from '../../dev/fakeServices';
 import { createFaultyVideoServices } from '../../dev/faultyVideoServices';
-import { createMemoryStorage } from '../../dev/memoryStorage';
 import { writeRecords } from '../../src/redux/persistence';
 import { createId } from '../../src/services/createId';
+import { createMemoryStorage } from './memoryStorage';
 import { createVideoDevice } from './videoDevice';
 
 // records are written to storage first. devSettings are initial values of dev/devSettings.js, and

@@ -19,9 +19,9 @@ export function FootballShape({ x = 0, y = 0, angle = 0, scale = 1 }) {
   );
 }
 
-export function FootballIcon({ size = 30 }) {
+export function FootballIcon() {
   return (
-    <Svg width={size} height={size} viewBox="-15 -15 30 30">
+    <Svg width={30} height={30} viewBox="-15 -15 30 30">
       <FootballShape angle={40} />
     </Svg>
   );

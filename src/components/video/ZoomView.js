@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { clampNumber } from '../../domain/clipTimeline';
+import { clampNumber } from '../../domain/numbers';
+import { MAX_TAP_DISTANCE } from '../../theme/metrics';
 import { useLayoutSize } from '../useLayoutSize';
 import { useIsRotated } from './RotatedView';
 
@@ -44,6 +45,7 @@ export function ZoomView({ children }) {
       ),
     Gesture.Tap()
       .numberOfTaps(2)
+      .maxDistance(MAX_TAP_DISTANCE)
       .runOnJS(true)
       .onEnd(() => setZoom(scale > 1 ? NO_ZOOM : DOUBLE_TAP_ZOOM)),
   );

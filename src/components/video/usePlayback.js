@@ -19,9 +19,9 @@ export function usePlayback(timeline, initialPositionSec = 0) {
   const [rateIndex, setRateIndex] = useState(0);
   const frameIndex = getFrameIndex(timeline, positionSec);
 
-  const pause = () => setIsPlaying(false);
-  useAppStateChange('background', pause);
-  if (!useIsFocused() && isPlaying) pause();
+  const pausePlayback = () => setIsPlaying(false);
+  useAppStateChange('background', pausePlayback);
+  if (!useIsFocused() && isPlaying) pausePlayback();
 
   function updateFrameIndex(getNewIndex) {
     setPosition((position) => ({
@@ -31,19 +31,19 @@ export function usePlayback(timeline, initialPositionSec = 0) {
   }
 
   function seekToFrame(newIndex) {
-    pause();
+    pausePlayback();
     updateFrameIndex(() => newIndex);
   }
 
   function stepFrames(frameCount) {
-    pause();
+    pausePlayback();
     updateFrameIndex((index) => index + frameCount);
   }
 
-  const rewind = () => updateFrameIndex(() => firstFrameIndex);
+  const seekToStart = () => updateFrameIndex(() => firstFrameIndex);
 
   function togglePlaying() {
-    if (!isPlaying && frameIndex === lastFrameIndex) rewind();
+    if (!isPlaying && frameIndex === lastFrameIndex) seekToStart();
     setIsPlaying(!isPlaying);
   }
 
@@ -55,7 +55,7 @@ export function usePlayback(timeline, initialPositionSec = 0) {
     isPlaying,
     isLooping,
     rate: PLAYBACK_RATES[rateIndex],
-    pause,
+    pausePlayback,
     seekToFrame,
     stepFrames,
     togglePlaying,
@@ -63,6 +63,6 @@ export function usePlayback(timeline, initialPositionSec = 0) {
     cycleRate: () => setRateIndex((rateIndex + 1) % PLAYBACK_RATES.length),
     reportPosition: (newPositionSec) =>
       setPosition((position) => ({ ...position, positionSec: newPositionSec })),
-    reportEnd: () => (isLooping ? rewind() : seekToFrame(lastFrameIndex)),
+    reportEnd: () => (isLooping ? seekToStart() : seekToFrame(lastFrameIndex)),
   };
 }

@@ -1,6 +1,7 @@
 import { max } from 'd3-array';
 
 import { parseDecimalInput } from '../numberInput';
+import { clampNumber } from '../numbers';
 import { computeMean, computePercentage, roundHalfUp } from '../statistics';
 import { convertToYards } from '../units';
 
@@ -41,7 +42,7 @@ export function isValidYardLine(yardLine) {
 
 // For gestures and steppers. Typed values are validated, never clamped.
 export function clampYardLine(yardLine) {
-  return Math.min(MAX_YARD_LINE, Math.max(MIN_YARD_LINE, Math.round(yardLine)));
+  return clampNumber(Math.round(yardLine), MIN_YARD_LINE, MAX_YARD_LINE);
 }
 
 function parseRequiredYardLine(text, convertToYardLine, rangeError) {

@@ -46,7 +46,7 @@ function AveragesCard({ title, reps }) {
   );
 }
 
-export const distanceKickKind = {
+export const distanceKickRepKind = {
   FixedControls: HangtimeStopwatch,
   RepDrawing: ({ rep }) => <LandingGrid selectedIndex={getPlacementCellIndex(rep)} />,
   SessionChart: PlacementHeatMap,
@@ -63,7 +63,7 @@ export const distanceKickKind = {
       isCounted: (rep) => rep.hangtime !== null,
       computeValue: (reps) => computeSampleDeviation(reps, 'hangtime'),
       isLowerBetter: true,
-      isPremium: true,
+      requiresPremium: true,
     },
   ],
 

@@ -12,12 +12,12 @@ import { KickMarker } from '../../components/charts/KickMarker';
 import { useFieldGeometry } from '../../components/charts/useFieldGeometry';
 import { computeMakeRate, MAX_YARD_LINE } from '../../domain/kinds/fieldGoal';
 import { computeSprayMarkers } from '../../domain/sprayMarkers';
+import { MAX_TAP_DISTANCE } from '../../theme/metrics';
 
 // In points. Markers may overlap a little here, so that kicks five yards apart stay separate.
 const MIN_MARKER_SPACING = 14;
 
 const BALL_CLEARANCE = 32;
-const MAX_TAP_DISTANCE = 10;
 const LONG_PRESS_MS = 200;
 
 // Moves a marker that the ball would hide to the side of the ball.

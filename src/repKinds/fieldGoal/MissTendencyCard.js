@@ -14,10 +14,10 @@ function formatPattern({ hash, missDir, count, missCount }, t) {
 
 export function MissTendencyCard({ reps }) {
   const { t } = useTranslation();
-  const { missSplit, pattern, requiredMissCount } = computeMissTendency(reps);
+  const { missSplit, pattern, remainingMissCount } = computeMissTendency(reps);
   const noPatternText =
-    requiredMissCount > 0
-      ? t('tendencies.needsMisses', { count: requiredMissCount })
+    remainingMissCount > 0
+      ? t('tendencies.needsMisses', { count: remainingMissCount })
       : t('tendencies.noPattern');
 
   return (

@@ -19,7 +19,7 @@ function formatResult({ made, missDir }, t) {
   return missDir ? t(`missDirections.${missDir}`) : t('fieldGoal.miss');
 }
 
-export const fieldGoalKind = {
+export const fieldGoalRepKind = {
   Panel: FieldGoalPanel,
   FixedControls: ResultControls,
   RepDrawing: ({ rep }) => <SprayChart reps={[rep]} />,

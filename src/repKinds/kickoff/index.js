@@ -1,23 +1,23 @@
 import { computeLongHangtimeShare } from '../../domain/advancedStats';
 import { computeDistanceKickStats } from '../../domain/kinds/distanceKick';
 import { computeSampleDeviation } from '../../domain/statistics';
-import { distanceKickKind, getAverageFigures } from '../distanceKick';
+import { distanceKickRepKind, getAverageFigures } from '../distanceKick';
 import { KickoffCharts } from './KickoffCharts';
 import { KickoffPanel } from './KickoffPanel';
 
-export const kickoffKind = {
-  ...distanceKickKind,
+export const kickoffRepKind = {
+  ...distanceKickRepKind,
   Panel: KickoffPanel,
   AdvancedCharts: KickoffCharts,
 
   squadColumns: [
-    ...distanceKickKind.squadColumns,
+    ...distanceKickRepKind.squadColumns,
     {
       id: 'longHangtime',
       measure: 'percentage',
       isCounted: (rep) => rep.hangtime !== null,
       computeValue: computeLongHangtimeShare,
-      isPremium: true,
+      requiresPremium: true,
     },
   ],
 

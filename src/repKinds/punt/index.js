@@ -2,23 +2,23 @@ import { createWordFigure } from '../../components';
 import { computeHangtimeRatio, hasHangtimeRatio } from '../../domain/advancedStats';
 import { computeDistanceKickStats } from '../../domain/kinds/distanceKick';
 import { computeMean, computeSampleDeviation } from '../../domain/statistics';
-import { distanceKickKind, getAverageFigures } from '../distanceKick';
+import { distanceKickRepKind, getAverageFigures } from '../distanceKick';
 import { PuntCharts } from './PuntCharts';
 import { PuntPanel } from './PuntPanel';
 
-export const puntKind = {
-  ...distanceKickKind,
+export const puntRepKind = {
+  ...distanceKickRepKind,
   Panel: PuntPanel,
   AdvancedCharts: PuntCharts,
 
   squadColumns: [
-    ...distanceKickKind.squadColumns,
+    ...distanceKickRepKind.squadColumns,
     {
       id: 'hangtimeRatio',
       measure: 'time',
       isCounted: hasHangtimeRatio,
       computeValue: computeHangtimeRatio,
-      isPremium: true,
+      requiresPremium: true,
     },
   ],
 
@@ -42,7 +42,7 @@ export const puntKind = {
     const { t } = formatter;
     const direction = rep.direction && t(`directions.${rep.direction}`);
     return [
-      ...distanceKickKind.getRepFigures(rep, formatter),
+      ...distanceKickRepKind.getRepFigures(rep, formatter),
       createWordFigure(t('fields.direction'), direction),
     ];
   },

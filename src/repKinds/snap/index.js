@@ -12,7 +12,7 @@ function formatAccuracy({ accuracyCell }, t) {
   return accuracyCell === null ? null : t(`accuracyCells.${accuracyCell}`);
 }
 
-export const snapKind = {
+export const snapRepKind = {
   Panel: SnapPanel,
   FixedControls: SnapStopwatch,
   RepDrawing: ({ rep }) => <SnapTarget snapKind={rep.snapKind} selectedIndex={rep.accuracyCell} />,

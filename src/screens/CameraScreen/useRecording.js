@@ -90,6 +90,8 @@ export function useRecording(repKey, recorderRef) {
     retrySaving: () => saveRecording(recordedUri),
     // Android reports readiness again each time the camera reopens.
     handleReady: () => ['starting', 'unavailable'].includes(phase) && enterPhase('idle'),
-    handleError: () => enterPhase('unavailable', { code: 'cameraUnavailable' }),
+    // An error during a recording is reported by that recording's promise.
+    handleError: () =>
+      !activeRecordingRef.current && enterPhase('unavailable', { code: 'cameraUnavailable' }),
   };
 }

@@ -84,7 +84,7 @@ export function SquadTable({ categoryGroup: { category, kind, athleteGroups } })
   const columns = getRepKind(kind).squadColumns;
   const [sortOrder, setSortOrder] = useState(getBestFirstOrder(columns[0]));
   const unlockedColumns = useMemo(
-    () => columns.filter((column) => isPremium || !column.isPremium),
+    () => columns.filter((column) => isPremium || !column.requiresPremium),
     [columns, isPremium],
   );
   const rows = useMemo(

@@ -49,7 +49,7 @@ function StartSessionForm({ activeAthlete, onDismiss }) {
     athleteIds.length > 0 && athleteIds.length <= MAX_SESSION_ATHLETE_COUNT;
 
   // The keyboard shrinks the sheet, which can leave the field below its visible part.
-  function revealFocusedLocation() {
+  function scrollToFocusedLocation() {
     if (locationInputRef.current?.isFocused())
       scrollViewRef.current.scrollTo({ y: locationOffset, animated: false });
   }
@@ -66,7 +66,7 @@ function StartSessionForm({ activeAthlete, onDismiss }) {
 
   return (
     <>
-      <SheetContent ref={scrollViewRef} onLayout={revealFocusedLocation}>
+      <SheetContent ref={scrollViewRef} onLayout={scrollToFocusedLocation}>
         <SectionLabel>{t('startSession.charting')}</SectionLabel>
         <SessionTypePicker value={type} onChange={setType} />
         <SectionLabel>{t('athletes.title')}</SectionLabel>

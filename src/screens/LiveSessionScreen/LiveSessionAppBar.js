@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AppBar, AppBarAction, Chip, ChipRow, joinTexts, useIsPremium } from '../../components';
-import { getRepLimit } from '../../domain/repLimit';
+import { AppBar, AppBarAction, Chip, ChipRow, joinTexts } from '../../components';
 import { getNextSeq } from '../../domain/reps';
 import { switchAthlete } from '../../redux/liveSessionThunks';
 import { selectUnarchivedSessionAthletes } from '../../redux/sessionSelectors';
 import { SessionAthletesSheet } from './SessionAthletesSheet';
+import { useRepLimit } from './useRepLimit';
 
 export function LiveSessionAppBar({ session, reps, athleteId, onEnd }) {
   const { t } = useTranslation();
@@ -17,10 +17,7 @@ export function LiveSessionAppBar({ session, reps, athleteId, onEnd }) {
   const navigation = useNavigation();
   const athletes = useSelector((state) => selectUnarchivedSessionAthletes(state, session.id));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const repLimit = getRepLimit({
-    isPremium: useIsPremium(),
-    extensionsUsed: session.extensionsUsed,
-  });
+  const repLimit = useRepLimit(session);
   const subtitle =
     repLimit === null
       ? joinTexts([t(`sessionNames.${session.type}`), session.location])

@@ -12,7 +12,6 @@ import {
   SheetContent,
   SheetFooter,
   Text,
-  useIsPremium,
   ValueText,
 } from '../../components';
 import {
@@ -23,6 +22,7 @@ import {
   MAX_EXTENSION_COUNT,
   REPS_PER_EXTENSION,
 } from '../../domain/repLimit';
+import { useRepLimit } from './useRepLimit';
 import { useRewardedAd } from './useRewardedAd';
 
 function LimitMeter({ repCount, repLimit }) {
@@ -50,7 +50,7 @@ function RepLimitOptions({ session, repCount: currentRepCount, onEnd }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { adStatus, watchAd } = useRewardedAd(session.id);
-  // The waiting rep is saved while the sheet closes, which must not change its text.
+  // The draft rep is saved during the closing transition, so repCount keeps its initial value.
   const [repCount] = useState(currentRepCount);
   const { extensionsUsed } = session;
 
@@ -115,12 +115,9 @@ function RepLimitOptions({ session, repCount: currentRepCount, onEnd }) {
   );
 }
 
-// Calls onLimitLifted when a reward or a purchase makes room for the waiting rep.
+// Calls onLimitLifted when repLimit is removed or exceeds repCount.
 export function RepLimitSheet({ isVisible, session, repCount, onLimitLifted, onEnd, onDismiss }) {
-  const repLimit = getRepLimit({
-    isPremium: useIsPremium(),
-    extensionsUsed: session.extensionsUsed,
-  });
+  const repLimit = useRepLimit(session);
   const isLimitLifted = isVisible && !isRepLimitReached(repCount, repLimit);
   const notifyLimitLifted = useEffectEvent(onLimitLifted);
 

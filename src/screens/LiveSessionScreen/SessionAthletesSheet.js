@@ -19,11 +19,11 @@ import { updateSession } from '../../redux/sessionThunks';
 import { SCREEN_PADDING } from '../../theme/metrics';
 import { formatPositions } from '../shared/athleteOptions';
 
-function LateArrivalRows({ session, onDismiss }) {
+function AddAthleteRows({ session, onDismiss }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const absentAthletes = useSelector(selectUnarchivedAthletes).filter(
+  const addableAthletes = useSelector(selectUnarchivedAthletes).filter(
     (athlete) => !session.athleteIds.includes(athlete.id),
   );
 
@@ -48,7 +48,7 @@ function LateArrivalRows({ session, onDismiss }) {
 
   return (
     <>
-      {absentAthletes.map((athlete) => (
+      {addableAthletes.map((athlete) => (
         <ListRow
           key={athlete.id}
           aria-label={t('live.addNamedAthlete', { name: athlete.name })}
@@ -85,7 +85,7 @@ export function SessionAthletesSheet({ isVisible, session, onDismiss }) {
           />
         )}
         <SectionLabel style={styles.label}>{t('live.lateArrival')}</SectionLabel>
-        <LateArrivalRows session={session} onDismiss={onDismiss} />
+        <AddAthleteRows session={session} onDismiss={onDismiss} />
       </SheetContent>
     </Sheet>
   );

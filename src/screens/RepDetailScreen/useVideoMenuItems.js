@@ -19,7 +19,7 @@ export function useVideoMenuItems(video) {
       icon: 'video-off-outline',
       label: t('video.remove'),
       isDestructive: true,
-      onPress: video.confirmRemoval,
+      onPress: video.requestRemoval,
     },
   ];
 }

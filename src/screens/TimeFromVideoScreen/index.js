@@ -32,13 +32,14 @@ export function TimeFromVideoScreen({ navigation, route }) {
   const clip = useSelector((state) => selectRepClip(state, repKey));
   const playback = usePlayback(createClipTimeline(clip), clip.startTimeSec ?? 0);
   const [isConfirmingTime, setIsConfirmingTime] = useState(false);
+  // FormExitGuard closes the screen once, also after a double tap.
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { timeField } = getKindRules(rep.kind);
   const measurement = measureClipTime(clip);
   const { timeSec, error } = measurement;
 
   function markFrame(markField) {
-    playback.pause();
+    playback.pausePlayback();
     haptics.playImpact();
     dispatch(updateClip(repKey, { [markField]: playback.positionSec }));
   }

@@ -1,6 +1,6 @@
 import { createRepClip } from '../../support/clipRecords';
 
-export function createClip(id, repId) {
+export function createStoredClip(id, repId) {
   return createRepClip(1, { id, repId, fileUri: `clips/${id}.mp4` });
 }
 

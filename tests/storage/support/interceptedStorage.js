@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '../../../dev/memoryStorage';
+import { createMemoryStorage } from '../../support/memoryStorage';
 
 const passWrite = ({ applyWrite }) => applyWrite();
 

@@ -26,7 +26,7 @@ import {
 } from '../../../src/redux/sessionThunks';
 import { NOW } from '../../support/records';
 import { restoreRecords } from './backups';
-import { createClip } from './clips';
+import { createStoredClip } from './clips';
 import { getReps } from './state';
 
 const BACKUP_RECORDS = createSampleSeason({
@@ -58,7 +58,7 @@ function dispatchDeletion({ store, confirmedRepIds }, thunk, isDeleted) {
 }
 
 function attachClip({ store, random, clipFiles }, rep) {
-  const clip = createClip(random.createId(), rep.id);
+  const clip = createStoredClip(random.createId(), rep.id);
   clipFiles.fileUris.add(clip.fileUri);
   return store.dispatch(setRepClip(getRepKey(rep), clip));
 }

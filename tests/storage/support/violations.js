@@ -1,9 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { createMemoryStorage } from '../../../dev/memoryStorage';
 import { selectAthletes } from '../../../src/redux/athleteSelectors';
 import { selectSessionLogs } from '../../../src/redux/sessionSelectors';
 import { createId } from '../../../src/services/createId';
+import { createMemoryStorage } from '../../support/memoryStorage';
 import { launchStore } from '../../support/store';
 import { createClipFiles } from './clips';
 

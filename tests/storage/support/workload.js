@@ -30,7 +30,7 @@ function createTickingClock() {
 // write and one after every operation.
 //
 // With a failure, the row write number failure.writeIndex and the later ones go through
-// failure.interceptWrite(write, firstKey). The user carries on for OPERATIONS_PER_FAILURE
+// failure.interceptWrite(write, firstKey). The workload continues for OPERATIONS_PER_FAILURE
 // operations, storage recovers, and the run ends with the retry. Snapshots start at the failure.
 export async function runWorkload(seed, failure = null) {
   const random = createRandom(seed);

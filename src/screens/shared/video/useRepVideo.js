@@ -55,7 +55,7 @@ export function useRepVideo(rep) {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { storageWarning, isAttaching } = capture;
 
-  const confirmRemoval = () => setIsConfirmingRemoval(true);
+  const requestRemoval = () => setIsConfirmingRemoval(true);
 
   function removeClip() {
     setIsConfirmingRemoval(false);
@@ -69,7 +69,7 @@ export function useRepVideo(rep) {
         rep={rep}
         onRecord={capture.recordVideo}
         onAttach={capture.attachVideo}
-        onRemove={confirmRemoval}
+        onRemove={requestRemoval}
         onDismiss={() => setSheet({ ...sheet, isVisible: false })}
       />
       {storageWarning && (
@@ -103,7 +103,7 @@ export function useRepVideo(rep) {
     isAttaching,
     bannerProps,
     overlays,
-    confirmRemoval,
+    requestRemoval,
     openSheet: (mode) => setSheet({ mode, isVisible: true }),
   };
 }

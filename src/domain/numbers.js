@@ -1,0 +1,3 @@
+export function clampNumber(number, minimum, maximum) {
+  return Math.max(minimum, Math.min(number, maximum));
+}
