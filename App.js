@@ -10,6 +10,7 @@ import { Provider, useSelector, useStore } from 'react-redux';
 import { LocalizationProvider } from './src/components/LocalizationProvider';
 import { SnackbarProvider } from './src/components/Snackbar';
 import { ThemeProvider } from './src/components/ThemeProvider';
+import { TouchBlocker } from './src/components/TouchBlocker';
 import { useEntitlementRefresh } from './src/components/useEntitlementRefresh';
 import { ErrorBoundary } from './src/navigation/ErrorBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -30,9 +31,11 @@ function LoadedApp() {
   return (
     <SnackbarProvider>
       <StatusBar style="light" />
-      <StorageAlerts>
-        <RootNavigator />
-      </StorageAlerts>
+      <TouchBlocker>
+        <StorageAlerts>
+          <RootNavigator />
+        </StorageAlerts>
+      </TouchBlocker>
     </SnackbarProvider>
   );
 }

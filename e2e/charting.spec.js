@@ -83,6 +83,29 @@ test('one tap in the middle of the slider sets 40 yd', async ({ app, page }) => 
   await expect(app.getControl('Distance: 40 yd')).toBeVisible();
 });
 
+test('a double tap on a dialog button does not reach the control below it', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ records: createActiveSessionRecords() });
+  await app.pressRow('Kick:');
+  await app.typeText('Yards', '45');
+
+  await app.getControl('Done').dblclick({ delay: 40 });
+
+  await app.saveRep(1, 'Made');
+  await expect(page.getByText('Rep 1 · 45 yd, made')).toBeVisible();
+});
+
+test('a tap places the ball where the panel scrolls', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.launch({ records: createActiveSessionRecords() });
+
+  await page.getByLabel(/^Field,/).click({ position: { x: 100, y: 170 } });
+
+  await expect(app.getControl('Yard line: 60')).toBeVisible();
+});
+
 test.describe('at 390 × 844, less a status bar of 47 and a home bar of 34', () => {
   test.use({ viewport: { width: 390, height: 763 } });
 

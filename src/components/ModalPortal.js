@@ -2,6 +2,8 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useTouchBlocker } from './TouchBlocker';
+
 const SetModalCountContext = createContext(null);
 
 // Draws the sheets and dialogs of children above them, and meanwhile hides children from screen
@@ -22,12 +24,17 @@ export function ModalHost({ children }) {
 
 export function ModalPortal({ isOpen = true, children }) {
   const setModalCount = useContext(SetModalCountContext);
+  const blockTouches = useTouchBlocker();
 
   useEffect(() => {
     if (!isOpen) return undefined;
+    blockTouches();
     setModalCount((count) => count + 1);
-    return () => setModalCount((count) => count - 1);
-  }, [isOpen, setModalCount]);
+    return () => {
+      blockTouches();
+      setModalCount((count) => count - 1);
+    };
+  }, [blockTouches, isOpen, setModalCount]);
 
   return <Portal>{children}</Portal>;
 }

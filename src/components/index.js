@@ -33,6 +33,7 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { NoteField, TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { useTouchBlocker } from './TouchBlocker';
 export { useAnnouncement } from './useAnnouncement';
 export { useAppStateChange } from './useAppStateChange';
 export { useBackButton } from './useBackButton';

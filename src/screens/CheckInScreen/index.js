@@ -16,6 +16,7 @@ import {
   Screen,
   ScreenContent,
   ScreenFooter,
+  useTouchBlocker,
 } from '../../components';
 import { DiscardChangesDialog } from '../../components/DiscardChanges';
 import {
@@ -129,6 +130,12 @@ export function CheckInScreen({ route }) {
   const { sessionId, athleteIds, phase } = route.params;
   const [doneCount, setDoneCount] = useState(0);
   const athleteIndex = Math.min(doneCount, athleteIds.length - 1);
+  const blockTouches = useTouchBlocker();
+
+  function showNextAthlete() {
+    blockTouches();
+    setDoneCount(athleteIndex + 1);
+  }
 
   return (
     <CheckInForm
@@ -141,7 +148,7 @@ export function CheckInScreen({ route }) {
         t('common.position', { position: athleteIndex + 1, total: athleteIds.length })
       }
       isSubmitted={doneCount === athleteIds.length}
-      onDone={() => setDoneCount(athleteIndex + 1)}
+      onDone={showNextAthlete}
     />
   );
 }
