@@ -44,6 +44,23 @@ test('moves the ball back on undo', async () => {
   expect(getControl('Right hash')).toBeChecked();
 });
 
+test('moves the ball back on undo when the corrected result is already entered', async () => {
+  await renderApp({ records: createActiveSessionRecords({ session, repCount: 3 }) });
+
+  await pressButton('Miss', 'Undo', 'Save rep');
+
+  expect(screen.getByText('Rep 3 · 35 yd, miss')).toBeOnTheScreen();
+});
+
+test('returns to the position of a deleted kick', async () => {
+  await renderApp({ records: createActiveSessionRecords({ session }) });
+  await pressButton('Made', 'Save rep', 'Made', 'Save rep');
+
+  await pressButton('Reps so far', /^Rep 1,/, 'More options', 'Delete rep', 'Delete', 'Back');
+
+  expect(getControl('Kick: 30 yd')).toBeOnTheScreen();
+});
+
 test('continues at the same kick after a relaunch', async () => {
   const { relaunchApp } = await renderApp({ records: createActiveSessionRecords({ session }) });
   await pressButton('Made', 'Save rep');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getControl, pressButton, queryControl, renderApp, typeText } from './support/app';
+import { getStopwatch, tapStopwatch } from './support/charting';
 import {
   createActiveSessionRecords,
   createAthleteRecords,
@@ -121,4 +122,44 @@ test('does not rotate back to an archived athlete on undo', async () => {
   await pressButton('Undo');
 
   expect(getControl('Save rep for Jordan')).toBeOnTheScreen();
+});
+
+test('keeps a running stopwatch across a switch', async () => {
+  await renderApp({
+    records: createActiveSessionRecords({ athletes, session: { type: 'mixed' } }),
+  });
+  await pressButton('Jordan');
+  await tapStopwatch(1000);
+
+  await pressButton('Mateo');
+  await tapStopwatch(5000);
+
+  expect(getStopwatch()).toHaveAccessibilityValue({ text: '4.00 s' });
+});
+
+test('follows an athlete switch made on Home', async () => {
+  await renderApp({ records: createActiveSessionRecords({ athletes }) });
+
+  await pressButton('Leave session open', 'Mateo', 'Jordan, Punter', 'Resume session');
+
+  expect(getControl('Save rep for Jordan')).toBeOnTheScreen();
+});
+
+test('discards the draft of a deleted athlete', async () => {
+  await renderApp({ records: createActiveSessionRecords({ athletes }) });
+  await pressButton('Made', 'Leave session open', 'Athletes', /^Mateo,/);
+
+  await pressButton('More options', 'Delete athlete', 'Delete', 'Home', 'Resume session');
+
+  expect(getControl('Made')).not.toBeChecked();
+});
+
+test('resumes a session whose only athlete is archived', async () => {
+  await renderApp({
+    records: createActiveSessionRecords({ athletes: [{ ...KICKER, archived: true }] }),
+  });
+
+  await pressButton('Leave session open', 'Resume session');
+
+  expect(getControl('Mateo')).toBeChecked();
 });

@@ -107,6 +107,14 @@ describe('the draft rep', () => {
     expect(getControl('Short')).toBeChecked();
   });
 
+  test('marks a hidden panel that holds an outcome', async () => {
+    await renderApp({ records: createActiveSessionRecords({ session: { type: 'mixed' } }) });
+
+    await pressButton('Made', 'Punt');
+
+    expect(getControl('Field goal, has unsaved values')).toBeOnTheScreen();
+  });
+
   test('survives a relaunch', async () => {
     const { relaunchApp } = await renderApp({ records: createActiveSessionRecords() });
     await pressButton('Short');

@@ -45,11 +45,20 @@ test('sessions and filters', async ({ app, app: { t }, page }) => {
 test('analytics of a season', async ({ app, app: { t } }) => {
   await app.launch({ sampleSeason: {}, devSettings: PREMIUM_SETTINGS });
   await app.pressButton(t('history.title'), t('history.analytics'));
-  await capturePages(app, 'analytics-1-kicker', 3);
+  await capturePages(app, 'analytics-1-kicker', 4);
   await app.pressButton('Mateo', /^Jordan/);
   await capturePages(app, 'analytics-2-punter', 1);
   await app.pressButton('Jordan', /^Sam/);
   await capturePages(app, 'analytics-3-snapper', 1);
+});
+
+test('locked and empty advanced cards', async ({ app, app: { t } }) => {
+  await app.launch({ records: createSessionRecords({ reps: [createKickoffRep()] }) });
+  await app.pressButton(t('history.title'), t('history.analytics'));
+  await app.captureScreen('analytics-4-locked');
+  await app.launch({ records: createSessionRecords(), devSettings: PREMIUM_SETTINGS });
+  await app.pressButton(t('history.title'), t('history.analytics'));
+  await app.captureScreen('analytics-5-empty');
 });
 
 for (const repCount of [1, 6]) {

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { joinTexts } from './formatter';
 import { Text } from './Text';
 
+const MAX_COLUMN_COUNT = 3;
+
 export function ValueText({
   text,
   unit,
@@ -30,12 +32,6 @@ export function describeFigure({ label, text, unit }) {
   return `${label}: ${joinTexts([text, unit], ' ')}`;
 }
 
-// Columns line up between rows, and grow or wrap only for a value that does not fit.
-function getColumnStyle(figureIndex, figureCount) {
-  if (figureCount > 3) return styles.halfColumn;
-  return figureIndex === figureCount - 1 ? styles.lastColumn : styles.column;
-}
-
 // figures is [{ label, text, unit, isWord }].
 export function FigureRow({ figures, isOnAppBar = false }) {
   const color = isOnAppBar ? 'onAppBar' : 'text';
@@ -43,13 +39,13 @@ export function FigureRow({ figures, isOnAppBar = false }) {
 
   return (
     <View style={styles.row}>
-      {figures.map((figure, figureIndex) => (
+      {figures.map((figure) => (
         <View
           key={figure.label}
           accessible
           role="group"
           aria-label={describeFigure(figure)}
-          style={getColumnStyle(figureIndex, figures.length)}
+          style={figures.length > MAX_COLUMN_COUNT ? styles.halfColumn : styles.column}
         >
           <ValueText
             text={figure.text}
@@ -72,12 +68,11 @@ export function FigureRow({ figures, isOnAppBar = false }) {
 const styles = StyleSheet.create({
   // A nested Text with a smaller line height would clip the value on Android.
   unit: { lineHeight: undefined },
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  column: { flexGrow: 1, minWidth: '28%', paddingRight: 6 },
-  lastColumn: { flexGrow: 1, minWidth: '22%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  column: { flexGrow: 1 },
   word: { fontSize: 26 },
-  halfColumn: { minWidth: '50%', paddingRight: 6 },
-  // The label wraps inside the column and does not add to its width.
-  labelRow: { flexDirection: 'row' },
+  halfColumn: { minWidth: '48%' },
+  // The label wraps inside its column, so columns are equal unless a value exceeds minWidth.
+  labelRow: { minWidth: 72, flexDirection: 'row' },
   label: { flexGrow: 1, width: 0 },
 });

@@ -10,7 +10,6 @@ import { useAnnouncement } from './useAnnouncement';
 // No field sets maxLength, which would silently cut pasted text. Callers pass errorMessage instead.
 export function TextField({ label, value, errorMessage, counter, ...textInputProps }) {
   const { colors } = useTheme();
-
   useAnnouncement(errorMessage);
 
   return (

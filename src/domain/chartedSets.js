@@ -44,3 +44,18 @@ export function computeWeakSpotPositions(fieldGoalReps) {
 export function computeSetScore(athleteReps) {
   return computeMakeRate(athleteReps.slice(0, SET_KICK_COUNT));
 }
+
+// Returns the first position without a kick, or null when the set is complete. A kick from a spot
+// outside the set takes the earliest free position.
+export function getNextSetPosition(positions, athleteReps) {
+  const freePositions = [...positions];
+  let unmatchedCount = 0;
+  for (const rep of athleteReps) {
+    const positionIndex = freePositions.findIndex(
+      ({ yardLine, hash }) => yardLine === rep.yardLine && hash === rep.hash,
+    );
+    if (positionIndex === -1) unmatchedCount += 1;
+    else freePositions.splice(positionIndex, 1);
+  }
+  return freePositions[unmatchedCount] ?? null;
+}

@@ -30,6 +30,14 @@ export function hasOutcome(draftRep) {
   return OUTCOME_FIELDS.some((field) => draftRep[field] !== null);
 }
 
+// True when the draft holds a value of kind that its current kind does not have.
+export function hasHiddenOutcome(draftRep, kind) {
+  const visibleFields = getKindRules(draftRep.kind).outcomeFields;
+  return getKindRules(kind).outcomeFields.some(
+    (field) => draftRep[field] !== null && !visibleFields.includes(field),
+  );
+}
+
 // A draft keeps the values of every panel; the rep gets only those of its own kind.
 export function createRepFromDraft(draftRep, { seq, createdAt }) {
   return {

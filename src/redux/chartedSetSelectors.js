@@ -5,6 +5,7 @@ import {
   computeSetScore,
   computeWeakSpotPositions,
   FIXED_SET_POSITIONS,
+  getNextSetPosition,
   SET_KICK_COUNT,
 } from '../domain/chartedSets';
 import { filterRepsByAthlete, getAthleteReps } from '../domain/reps';
@@ -32,12 +33,13 @@ export function selectSetPositions(state, athleteId) {
   return FIXED_SET_POSITIONS[chartedSetId] ?? selectWeakSpotPositions(state, athleteId);
 }
 
-// The index in the set is the athlete's rep count, so an undo or a relaunch needs no extra state.
+// The position follows from the athlete's saved reps, so an undo or a relaunch needs no extra state.
 export function selectNextSetPosition(state, athleteId) {
   const positions = selectSetPositions(state, athleteId);
   if (!positions) return null;
-  return (
-    positions[filterRepsByAthlete(selectActiveSessionLog(state).reps, athleteId).length] ?? null
+  return getNextSetPosition(
+    positions,
+    filterRepsByAthlete(selectActiveSessionLog(state).reps, athleteId),
   );
 }
 

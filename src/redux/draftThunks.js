@@ -66,10 +66,10 @@ export const startNextDraft = () => (dispatch, getState) => {
   dispatch(startDraft(isRotating ? getNextAthleteId(athleteIds, athleteId) : athleteId));
 };
 
-// Moves an empty draft to the athlete's next field position after their rep count changed.
+// Moves the draft to the athlete's next field position after their rep count changed.
 export const syncChartedSetPosition = () => (dispatch, getState) => {
   const draftRep = selectDraftRep(getState());
-  if (!draftRep || hasOutcome(draftRep)) return;
+  if (!draftRep) return;
   const nextPosition = selectNextSetPosition(getState(), draftRep.athleteId);
   if (nextPosition) dispatch(draftChanged(nextPosition));
 };
@@ -80,11 +80,18 @@ const discardDraft = () => (dispatch, getState) => {
   dispatch(draftCleared());
 };
 
+// False once the draft's session has ended or its athlete has been deleted.
+function selectIsDraftValid(state, session) {
+  const draftRep = selectDraftRep(state);
+  if (!draftRep) return true;
+  return draftRep.sessionId === session?.id && session.athleteIds.includes(draftRep.athleteId);
+}
+
 // Restores the invariant that a draft exists exactly while a session is active, is not yet saved,
 // and belongs to one of that session's athletes.
 export const reconcileDraft = () => (dispatch, getState) => {
   const session = selectActiveSessionLog(getState())?.session;
-  if (selectDraftRep(getState())?.sessionId !== session?.id) dispatch(discardDraft());
+  if (!selectIsDraftValid(getState(), session)) dispatch(discardDraft());
   if (!session) return;
 
   const switcherAthleteIds = selectSwitcherAthleteIds(getState(), session.id);

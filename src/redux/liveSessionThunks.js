@@ -18,9 +18,20 @@ import { writeFailed } from './storageStatusSlice';
 
 export const updateDraftRep = (changes) => commitAction(draftChanged(changes));
 
-export const switchAthlete = (athleteId) => (dispatch) => {
-  dispatch(assignDraft(athleteId));
-  return dispatch(updateSettings({ activeAthleteId: athleteId }));
+// A running stopwatch counts as an outcome, so the draft keeps its kind.
+export const switchAthlete =
+  (athleteId, { isStopwatchRunning = false } = {}) =>
+  (dispatch) => {
+    dispatch(isStopwatchRunning ? draftChanged({ athleteId }) : assignDraft(athleteId));
+    return dispatch(updateSettings({ activeAthleteId: athleteId }));
+  };
+
+// Live Session follows when the athlete takes part in the active session.
+export const activateAthlete = (athleteId) => (dispatch, getState) => {
+  const isParticipant = selectActiveSessionLog(getState())?.session.athleteIds.includes(athleteId);
+  return dispatch(
+    isParticipant ? switchAthlete(athleteId) : updateSettings({ activeAthleteId: athleteId }),
+  );
 };
 
 export const addAthleteToActiveSession = (athleteId) => (dispatch, getState) => {

@@ -73,12 +73,10 @@ function MarkerShape({ reps }) {
 }
 
 // SVG content: a circle with a check, a square with a cross, or "3/4" for several kicks.
-export function KickMarker({ marker, geometry, offsetX = 0 }) {
+export function KickMarker({ reps, x, y }) {
   return (
-    <G
-      transform={`translate(${geometry.getMarkerX(marker.hash) + offsetX} ${geometry.getY(marker.yardLine)})`}
-    >
-      <MarkerShape reps={marker.reps} />
+    <G transform={`translate(${x} ${y})`}>
+      <MarkerShape reps={reps} />
     </G>
   );
 }

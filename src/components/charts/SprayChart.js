@@ -33,15 +33,15 @@ function KickPaths({ marker, geometry }) {
   const { colors } = useTheme();
   const start = { x: geometry.getMarkerX(marker.hash), y: geometry.getY(marker.yardLine) };
   const results = new Set(marker.reps.map((rep) => (rep.made ? 'MADE' : rep.missDir)));
-  const madeStroke = { stroke: colors.onTurf, strokeOpacity: 0.5 };
-  const missStroke = { stroke: colors.missPath, strokeDasharray: '4 4' };
+  const madeStroke = { stroke: colors.onTurf, strokeWidth: 1.4, strokeOpacity: 0.5 };
+  const missStroke = { stroke: colors.missPath, strokeWidth: 2, strokeDasharray: '6 4' };
 
   return [...results].map((result) => (
     <Path
       key={String(result)}
       d={createKickPath(geometry, { ...start, result })}
       fill="none"
-      strokeWidth={1.4}
+
       {...(result === 'MADE' ? madeStroke : missStroke)}
     />
   ));
@@ -82,7 +82,12 @@ export function SprayChart({ reps, onPressReps }) {
           ))}
         </G>
         {markers.map((marker) => (
-          <KickMarker key={marker.id} marker={marker} geometry={geometry} />
+          <KickMarker
+            key={marker.id}
+            reps={marker.reps}
+            x={geometry.getMarkerX(marker.hash)}
+            y={geometry.getY(marker.yardLine)}
+          />
         ))}
       </Svg>
       {markers.map((marker) => (

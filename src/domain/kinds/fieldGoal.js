@@ -58,7 +58,7 @@ export function parseYardLineInput(text) {
 export function parseKickDistanceInput(text, units) {
   const convertToYardLine = (distance) =>
     getYardLine(units === 'm' ? roundHalfUp(convertToYards(distance, units)) : distance);
-  return parseRequiredYardLine(text, convertToYardLine, 'kickDistanceRange');
+  return parseRequiredYardLine(text, convertToYardLine, `kickDistanceRange.${units}`);
 }
 
 export function computeMakeRate(reps) {

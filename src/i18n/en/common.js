@@ -81,8 +81,10 @@ export default {
     distanceRange: 'Enter a distance from 0 to {{max}}.',
     yardLineRange:
       'Enter a whole yard line from {{min}} to {{max}}, or {{extraPoint}} for an extra point.',
-    kickDistanceRange:
-      'Enter a whole distance from {{min}} to {{max}}, or {{extraPoint}} for an extra point.',
+    kickDistanceRange: {
+      yd: 'Enter a whole distance from {{min}} to {{max}}, or {{extraPoint}} for an extra point.',
+      m: 'Enter a distance from {{min}} to {{max}}, or {{extraPoint}} for an extra point.',
+    },
     nameRequired: 'Enter a name.',
     nameLength: 'Keep the name to {{maxLength}} characters.',
     jerseyRange: 'Enter a whole number from 0 to {{max}}.',

@@ -95,7 +95,7 @@ export default {
       hangtime: 'Hangtime',
       consistency: 'Consistency',
       longHangtime: '4.0 s or more',
-      hangtimeRatio: 'Hang per 10 {{units}}',
+      hangtimeRatio: 'Hangtime per 10 {{units}}',
       snapTime: 'Snap time',
       onTarget: 'On target',
       goodLaces: 'Good laces',

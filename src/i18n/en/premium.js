@@ -5,7 +5,7 @@ export default {
     freeLimitDescription:
       '{{limit}} reps a session across all athletes, +{{extension}} an ad, up to {{maxAdCount}} ads',
     premium: 'Premium',
-    premiumDescription: 'Unlimited reps, advanced analytics, no ads',
+    premiumDescription: 'Unlimited reps, all analytics, no ads',
     goPremium: 'Go Premium',
     manage: 'Manage subscription',
     manageFailed: 'Couldn’t open the store. Find Subscriptions in your store account.',

@@ -5,6 +5,7 @@ export default {
     end: 'End',
     undo: 'Undo',
     noReps: 'Your last rep will show here.',
+    kindWithValues: '{{name}}, has unsaved values',
     showReps: 'Reps so far',
     freeRepCount: '{{repCount}} of {{repLimit}} free reps',
     sessionAthletes: 'Session athletes',

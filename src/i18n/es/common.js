@@ -81,8 +81,10 @@ export default {
     distanceRange: 'Escribe una distancia de 0 a {{max}}.',
     yardLineRange:
       'Escribe una yarda entera de {{min}} a {{max}}, o {{extraPoint}} para un punto extra.',
-    kickDistanceRange:
-      'Escribe una distancia entera de {{min}} a {{max}}, o {{extraPoint}} para un punto extra.',
+    kickDistanceRange: {
+      yd: 'Escribe una distancia entera de {{min}} a {{max}}, o {{extraPoint}} para un punto extra.',
+      m: 'Escribe una distancia de {{min}} a {{max}}, o {{extraPoint}} para un punto extra.',
+    },
     nameRequired: 'Escribe un nombre.',
     nameLength: 'El nombre admite hasta {{maxLength}} caracteres.',
     jerseyRange: 'Escribe un número entero de 0 a {{max}}.',

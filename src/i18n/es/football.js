@@ -152,9 +152,9 @@ export default {
     sprayMarker: '{{distance}}, {{hash}}: {{madeCount}} de {{attemptCount}} buenos',
     week: 'Semana del {{date}}: {{reps}}',
     noPlacements:
-      'Aún no hay colocaciones. Toca la cuadrícula donde cae el balón para verlas aquí.',
+      'Aún no hay colocaciones. Al registrar o editar una rep, toca donde cayó el balón.',
     noTargetCells:
-      'Aún no hay datos de precisión. Toca el blanco donde llega el centro para verlos aquí.',
+      'Aún no hay datos de precisión. Al registrar o editar un centro, toca donde llegó.',
     noDirections:
       'Aún no hay direcciones. Elige izquierda, en medio o derecha en un despeje para ver el reparto.',
     noScatter: 'Registra una salida con distancia y tiempo de vuelo para verla aquí.',

@@ -5,6 +5,7 @@ export default {
     end: 'Terminar',
     undo: 'Deshacer',
     noReps: 'Aquí verás tu última rep.',
+    kindWithValues: '{{name}}, con datos sin guardar',
     showReps: 'Reps hasta ahora',
     freeRepCount: '{{repCount}} de {{repLimit}} reps gratis',
     sessionAthletes: 'Atletas de la sesión',

@@ -17,14 +17,16 @@ import { MAX_TAP_DISTANCE } from '../../theme/metrics';
 // In points. Markers may overlap a little here, so that kicks five yards apart stay separate.
 const MIN_MARKER_SPACING = 14;
 
-const BALL_CLEARANCE = 32;
+const BALL_CLEARANCE = 18;
 const LONG_PRESS_MS = 200;
 
-// Moves a marker that the ball would hide to the side of the ball.
-function getMarkerOffsetX(marker, rep, { pointsPerYard }) {
+// A marker that the ball would hide is drawn at the ball's upper right.
+function getMarkerPoint(marker, rep, { pointsPerYard, getHashX, getMarkerX, getY }) {
   const distance = Math.abs(marker.yardLine - rep.yardLine) * pointsPerYard;
-  if (marker.hash !== rep.hash || distance >= MIN_MARKER_SPACING) return 0;
-  return marker.hash === 'L' ? -BALL_CLEARANCE : BALL_CLEARANCE;
+  if (marker.hash === rep.hash && distance < MIN_MARKER_SPACING) {
+    return { x: getHashX(rep.hash) + BALL_CLEARANCE, y: getY(rep.yardLine) - BALL_CLEARANCE };
+  }
+  return { x: getMarkerX(marker.hash), y: getY(marker.yardLine) };
 }
 
 // children are drawn above the ball's line and path, and below the ball.
@@ -94,9 +96,8 @@ export function FieldPositionPicker({ rep, sessionReps, isScrollable, onChange }
             {markers.map((marker) => (
               <KickMarker
                 key={marker.id}
-                marker={marker}
-                geometry={geometry}
-                offsetX={getMarkerOffsetX(marker, rep, geometry)}
+                reps={marker.reps}
+                {...getMarkerPoint(marker, rep, geometry)}
               />
             ))}
           </BallPosition>

@@ -6,8 +6,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppBar, AppBarAction, joinTexts, OverflowMenu, useSnackbar } from '../../components';
 import { selectActiveAthlete } from '../../redux/athleteSelectors';
 import { deleteAthlete, updateAthlete } from '../../redux/athleteThunks';
+import { activateAthlete } from '../../redux/liveSessionThunks';
 import { selectPersonalBests } from '../../redux/personalBestSelectors';
-import { updateSettings } from '../../redux/settingsSlice';
 import { formatPositions } from '../shared/athleteOptions';
 import { DeleteAthleteDialog } from '../shared/DeleteAthleteDialog';
 
@@ -21,8 +21,8 @@ export function ProfileAppBar({ athlete }) {
   const [isDeleteRequested, setIsDeleteRequested] = useState(false);
   const { id: athleteId, name, jersey, archived } = athlete;
 
-  function activateAthlete() {
-    dispatch(updateSettings({ activeAthleteId: athleteId }));
+  function makeAthleteActive() {
+    dispatch(activateAthlete(athleteId));
     showSnackbar(t('athletes.activated', { name }));
   }
 
@@ -43,7 +43,7 @@ export function ProfileAppBar({ athlete }) {
       !isActive && {
         icon: 'account-check-outline',
         label: t('athletes.makeActive'),
-        onPress: activateAthlete,
+        onPress: makeAthleteActive,
       },
     {
       icon: 'archive-outline',

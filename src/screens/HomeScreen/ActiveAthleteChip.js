@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Chip, ChoiceSheet, IconTile, ListRow } from '../../components';
 import { selectUnarchivedAthletes } from '../../redux/athleteSelectors';
-import { updateSettings } from '../../redux/settingsSlice';
+import { activateAthlete } from '../../redux/liveSessionThunks';
 import { createAthleteOption } from '../shared/athleteOptions';
 
 export function ActiveAthleteChip({ athlete }) {
@@ -37,7 +37,7 @@ export function ActiveAthleteChip({ athlete }) {
         title={t('home.switchAthlete')}
         options={athletes.map((option) => createAthleteOption(option, t))}
         value={athlete.id}
-        onChange={(activeAthleteId) => dispatch(updateSettings({ activeAthleteId }))}
+        onChange={(athleteId) => dispatch(activateAthlete(athleteId))}
         onDismiss={() => setIsSheetVisible(false)}
       >
         <ListRow

@@ -54,7 +54,9 @@ export function HomeScreen({ navigation }) {
           </>
         }
       >
-        {hasSessions && <RecentFigures athlete={athlete}>{mainButton}</RecentFigures>}
+        {athlete && (hasSessions || hasActiveSession) && (
+          <RecentFigures athlete={athlete}>{mainButton}</RecentFigures>
+        )}
       </AppBar>
       <ScreenContent>
         {!athlete && (
@@ -67,7 +69,10 @@ export function HomeScreen({ navigation }) {
             onAction={() => navigation.navigate('AthleteForm')}
           />
         )}
-        {athlete && !hasSessions && <FirstSessionCard>{mainButton}</FirstSessionCard>}
+        {!athlete && hasActiveSession && mainButton}
+        {athlete && !hasSessions && !hasActiveSession && (
+          <FirstSessionCard>{mainButton}</FirstSessionCard>
+        )}
         {hasSessions && <RecentSessions athlete={athlete} sessionLogs={sessionLogs} />}
         <ListCard>
           <PlanRow

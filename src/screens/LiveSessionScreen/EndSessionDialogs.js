@@ -32,21 +32,31 @@ function DiscardSessionDialog({ session, draftWarning, onCancel }) {
   );
 }
 
-// endedAt and message default to ending the session now.
-export function EndSessionDialog({ session, repCount, draftRep, endedAt, message, onCancel }) {
-  const { t } = useTranslation();
+// Returns the time of the session's last rep if that was on an earlier day, and otherwise null.
+function useStaleEndTime(session, reps) {
+  const lastActivityTime = getLastActivityTime(session, reps);
+  return getLocalDate(lastActivityTime) < useToday() ? lastActivityTime : null;
+}
+
+export function EndSessionDialog({ session, reps, draftRep, onCancel }) {
+  const { t, formatDate, formatTimeOfDay } = useFormatter();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const draftWarning =
     hasOutcome(draftRep) &&
     (draftRep.videoId ? t('endSession.unsavedRepWithVideo') : t('endSession.unsavedRep'));
 
+  const endedAt = useStaleEndTime(session, reps);
+  const message = endedAt
+    ? t('endSession.staleMessage', { date: formatDate(endedAt), time: formatTimeOfDay(endedAt) })
+    : t('endSession.message', { count: reps.length });
+
   function confirmEnd() {
     navigation.replace('SessionSummary', { sessionId: session.id });
     dispatch(endSession(session.id, endedAt));
   }
 
-  if (repCount === 0)
+  if (reps.length === 0)
     return (
       <DiscardSessionDialog session={session} draftWarning={draftWarning} onCancel={onCancel} />
     );
@@ -54,10 +64,7 @@ export function EndSessionDialog({ session, repCount, draftRep, endedAt, message
   return (
     <Dialog
       title={t('endSession.title')}
-      message={joinTexts(
-        [message ?? t('endSession.message', { count: repCount }), draftWarning],
-        ' ',
-      )}
+      message={joinTexts([message, draftWarning], ' ')}
       confirmLabel={t('endSession.confirm')}
       cancelLabel={t('endSession.keepCharting')}
       onConfirm={confirmEnd}
@@ -66,27 +73,19 @@ export function EndSessionDialog({ session, repCount, draftRep, endedAt, message
   );
 }
 
-// Offers, once a day, to end a session from an earlier day at the time of its last rep.
+// Offers to end a session that is resumed on a later day.
 export function StaleSessionPrompt({ session, reps, draftRep }) {
-  const { t, formatDate, formatTimeOfDay } = useFormatter();
-  const today = useToday();
   const isFocused = useIsFocused();
-  const [dismissedDate, setDismissedDate] = useState(null);
-  const lastActivityTime = getLastActivityTime(session, reps);
-
-  if (!isFocused || dismissedDate === today || getLocalDate(lastActivityTime) >= today) return null;
+  const isStale = useStaleEndTime(session, reps) !== null;
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (!isFocused || !isStale || isDismissed) return null;
 
   return (
     <EndSessionDialog
       session={session}
-      repCount={reps.length}
+      reps={reps}
       draftRep={draftRep}
-      endedAt={lastActivityTime}
-      message={t('endSession.staleMessage', {
-        date: formatDate(lastActivityTime),
-        time: formatTimeOfDay(lastActivityTime),
-      })}
-      onCancel={() => setDismissedDate(today)}
+      onCancel={() => setIsDismissed(true)}
     />
   );
 }

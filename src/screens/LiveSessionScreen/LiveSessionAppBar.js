@@ -7,15 +7,18 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppBar, AppBarAction, Chip, ChipRow, joinTexts } from '../../components';
 import { getNextSeq } from '../../domain/reps';
 import { switchAthlete } from '../../redux/liveSessionThunks';
-import { selectUnarchivedSessionAthletes } from '../../redux/sessionSelectors';
+import { selectSessionAthletes } from '../../redux/sessionSelectors';
 import { SessionAthletesSheet } from './SessionAthletesSheet';
 import { useRepLimit } from './useRepLimit';
 
-export function LiveSessionAppBar({ session, reps, athleteId, onEnd }) {
+export function LiveSessionAppBar({ session, reps, athleteId, isStopwatchRunning, onEnd }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const athletes = useSelector((state) => selectUnarchivedSessionAthletes(state, session.id));
+  // The draft belongs to an archived athlete only when the session has no other.
+  const athletes = useSelector((state) => selectSessionAthletes(state, session.id)).filter(
+    ({ id, archived }) => !archived || id === athleteId,
+  );
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const repLimit = useRepLimit(session);
   const subtitle =
@@ -49,7 +52,7 @@ export function LiveSessionAppBar({ session, reps, athleteId, onEnd }) {
               athlete={athlete}
               label={athlete.name}
               isSelected={athlete.id === athleteId}
-              onPress={() => dispatch(switchAthlete(athlete.id))}
+              onPress={() => dispatch(switchAthlete(athlete.id, { isStopwatchRunning }))}
             />
           ))}
         </ChipRow>

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button, Screen, ScreenFooter, SegmentedControl } from '../../components';
-import { REP_KINDS } from '../../domain/kinds';
+import { Button, Screen, ScreenFooter } from '../../components';
 import { selectAthlete } from '../../redux/athleteSelectors';
 import { selectDraftRep } from '../../redux/draftSlice';
 import { updateDraftRep } from '../../redux/liveSessionThunks';
@@ -14,6 +13,7 @@ import { selectActiveSessionLog } from '../../redux/sessionSelectors';
 import { RepEditor } from '../../repKinds/RepEditor';
 import { ChartedSetProgress } from './ChartedSetProgress';
 import { EndSessionDialog, StaleSessionPrompt } from './EndSessionDialogs';
+import { KindSelector } from './KindSelector';
 import { LastRepRow } from './LastRepRow';
 import { LiveSessionAppBar } from './LiveSessionAppBar';
 import { RepLimitSheet } from './RepLimitSheet';
@@ -48,19 +48,20 @@ function LiveSession({ session, draftRep }) {
 
   const panelHeader =
     session.type === 'mixed' ? (
-      <SegmentedControl
-        label={t('fields.kind')}
-        options={REP_KINDS.map((value) => ({ value, label: t(`sessionTypes.${value}`) }))}
-        value={kind}
-        onChange={(newKind) => changeDraftRep({ kind: newKind })}
-      />
+      <KindSelector draftRep={draftRep} onChange={changeDraftRep} />
     ) : (
       <ChartedSetProgress session={session} athleteId={athleteId} athleteReps={panelReps} />
     );
 
   return (
     <Screen>
-      <LiveSessionAppBar session={session} reps={reps} athleteId={athleteId} onEnd={requestEnd} />
+      <LiveSessionAppBar
+        session={session}
+        reps={reps}
+        athleteId={athleteId}
+        isStopwatchRunning={isStopwatchRunning}
+        onEnd={requestEnd}
+      />
       <RepEditor
         rep={draftRep}
         sessionReps={panelReps}
@@ -96,7 +97,7 @@ function LiveSession({ session, draftRep }) {
       {isEndRequested && (
         <EndSessionDialog
           session={session}
-          repCount={reps.length}
+          reps={reps}
           draftRep={draftRep}
           onCancel={() => setIsEndRequested(false)}
         />
