@@ -121,7 +121,7 @@ export default {
     madeFraction: '{{madeCount}}/{{attemptCount}} buenos',
     longest: 'Más largo',
     longestMake: 'Gol más largo',
-    averageDistance: 'Distancia prom.',
+    averageDistance: 'Dist. prom.',
     averageHangtime: 'Vuelo prom.',
     averageValue: '{{value}} prom.',
     kickoffDistance: 'Dist. de salida',

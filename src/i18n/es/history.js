@@ -8,7 +8,7 @@ export default {
     athlete: 'Atleta',
     allAthletes: 'Todos los atletas',
     allKinds: 'Todo tipo',
-    allTime: 'Todas las fechas',
+    allTime: 'Siempre',
     dateRange: 'Periodo',
     chooseDates: 'Elegir fechas',
     chooseDatesHint: 'Toca el primer día y luego el último.',

@@ -41,7 +41,7 @@ export function HangtimeScatter({ reps, onPressReps }) {
     [LONG_HANGTIME_SEC, ...dots.map((dot) => dot.hangtime)],
     HANGTIME_PADDING_SEC,
     yRange,
-  ).nice(TICK_COUNT);
+  );
   const points = dots.map((dot) => ({
     ...dot,
     x: getX(getDisplayDistance(dot)),

@@ -2,7 +2,7 @@ import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
+import { Searchbar, useTheme } from 'react-native-paper';
 
 import { CARD_RADIUS, SCREEN_PADDING, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 
@@ -10,6 +10,7 @@ const DEBOUNCE_MS = 250;
 
 export function SearchField({ onSelectionChange }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [text, setText] = useState('');
   const applySearch = useMemo(
     () => debounce((searchText) => onSelectionChange({ searchText }), DEBOUNCE_MS),
@@ -32,7 +33,7 @@ export function SearchField({ onSelectionChange }) {
       clearAccessibilityLabel={t('history.clearSearch')}
       value={text}
       onChangeText={changeText}
-      style={styles.field}
+      style={[styles.field, { backgroundColor: colors.surfaceVariant }]}
       inputStyle={styles.input}
     />
   );
