@@ -54,5 +54,5 @@ export function ScreenFooter({ style, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { gap: CARD_GAP },
-  footer: { paddingTop: 12, paddingHorizontal: 12, borderTopWidth: 1 },
+  footer: { paddingTop: 12, paddingHorizontal: SCREEN_PADDING, borderTopWidth: 1 },
 });

@@ -55,5 +55,5 @@ export function RepEditScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: 8 },
+  footer: { gap: 8, paddingHorizontal: 12 },
 });

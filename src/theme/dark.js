@@ -25,6 +25,7 @@ export const darkColors = {
   turf: '#11503A',
   turfStripe: '#145940',
   endZone: '#0C3F2C',
+  silhouette: '#06241A',
   scrim: 'rgba(0, 0, 0, 0.7)',
   athleteSeries: [
     '#86A9FF',

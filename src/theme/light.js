@@ -26,6 +26,7 @@ export const lightColors = {
   turf: '#17694A',
   turfStripe: '#1B7452',
   endZone: '#0C3F2C',
+  silhouette: '#0C3F2C',
   scrim: 'rgba(6, 10, 24, 0.62)',
   // Indexed by athlete.colorIndex. Avatars use avatarColors in both themes.
   athleteSeries: [

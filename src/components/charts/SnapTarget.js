@@ -20,7 +20,7 @@ const RECEIVER_SHAPES = {
   fg: {
     head: { cx: 56, cy: 17 },
     torso: 'M48 35h19l-2 34H54z',
-    limbs: 'M46 35L33 46l11 6M69 35l7 15-18 3M55 70L31 71l-1 25M63 70l-2 25h22',
+    limbs: 'M46 35L37 46l8 6M69 35l7 15-18 3M55 70L31 71l-1 25M63 70l-2 25h22',
   },
 };
 
@@ -67,8 +67,8 @@ export function SnapTarget({ snapKind, ...cellProps }) {
         style={StyleSheet.absoluteFill}
       >
         <G
-          fill={colors.endZone}
-          stroke={colors.endZone}
+          fill={colors.silhouette}
+          stroke={colors.silhouette}
           strokeWidth={11}
           strokeLinecap="round"
           strokeLinejoin="round"

@@ -22,7 +22,7 @@ export default {
     delete: 'Delete athlete',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
-      'This deletes their {{reps}} and {{videos}}, with their check-ins. It can’t be undone. To keep their history, archive them instead.',
+      'This deletes their {{items}}, with their check-ins. It can’t be undone. To keep their history, archive them instead.',
   },
   athleteForm: {
     newTitle: 'New athlete',

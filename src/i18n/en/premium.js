@@ -3,7 +3,7 @@ export default {
     free: 'Free plan',
     freeDescription: '{{limit}} reps a session',
     freeLimitDescription:
-      '{{limit}} reps a session across all athletes, +{{extension}} an ad, up to {{maxAdCount}} ads',
+      '{{limit}} reps a session across all athletes. Each ad adds {{extension}}, up to {{maxAdCount}} times.',
     premium: 'Premium',
     premiumDescription: 'Unlimited reps, all analytics, no ads',
     goPremium: 'Go Premium',

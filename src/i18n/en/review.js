@@ -8,7 +8,7 @@ export default {
     delete: 'Delete session',
     deleteTitle: 'Delete this session?',
     deleteMessage:
-      'This deletes {{reps}} and {{videos}}, with the session’s check-ins and notes. It can’t be undone.',
+      'This deletes {{items}}, with the session’s check-ins and notes. It can’t be undone.',
   },
   checkIn: {
     pre: {

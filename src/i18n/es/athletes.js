@@ -22,7 +22,7 @@ export default {
     delete: 'Eliminar atleta',
     deleteTitle: '¿Eliminar a {{name}}?',
     deleteMessage:
-      'Se eliminarán {{reps}} y {{videos}}, con sus chequeos. No se puede deshacer. Para conservar su historial, usa Archivar.',
+      'Esto elimina {{items}}, con sus chequeos. No se puede deshacer. Para conservar su historial, usa Archivar.',
   },
   athleteForm: {
     newTitle: 'Nuevo atleta',

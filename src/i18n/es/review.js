@@ -8,7 +8,7 @@ export default {
     delete: 'Eliminar sesión',
     deleteTitle: '¿Eliminar esta sesión?',
     deleteMessage:
-      'Se eliminarán {{reps}} y {{videos}}, con los chequeos y las notas de la sesión. No se puede deshacer.',
+      'Esto elimina {{items}}, con los chequeos y las notas de la sesión. No se puede deshacer.',
   },
   checkIn: {
     pre: {

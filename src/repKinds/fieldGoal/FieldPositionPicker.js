@@ -18,6 +18,7 @@ import { MAX_TAP_DISTANCE } from '../../theme/metrics';
 const MIN_MARKER_SPACING = 14;
 
 const BALL_CLEARANCE = 18;
+const YARD_NUMBER_WIDTH = 40;
 const LONG_PRESS_MS = 200;
 
 // A marker that the ball would hide is drawn at the ball's upper right.
@@ -38,7 +39,14 @@ function BallPosition({ rep, geometry, children }) {
 
   return (
     <>
-      <Line x2={geometry.width} y1={y} y2={y} stroke={colors.accent} strokeWidth={1.5} />
+      <Line
+        x1={YARD_NUMBER_WIDTH}
+        x2={geometry.width - YARD_NUMBER_WIDTH}
+        y1={y}
+        y2={y}
+        stroke={colors.accent}
+        strokeWidth={1.5}
+      />
       <Path
         d={createKickPath(geometry, { x, y, result })}
         fill="none"

@@ -112,8 +112,8 @@ export function RangeCalendar({ dateRange, onPressDate }) {
 
 const styles = StyleSheet.create({
   // The height of six weeks, so that the month buttons do not move between months.
-  calendar: { minHeight: 342, paddingLeft: 0, paddingRight: 0 },
-  monthRow: { flexDirection: 'row', alignItems: 'center' },
+  calendar: { minHeight: 350, paddingLeft: 0, paddingRight: 0 },
+  monthRow: { flexDirection: 'row', alignItems: 'center', marginBottom: 4 },
   column: { flex: 1 },
   day: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
 });

@@ -23,7 +23,9 @@ import { useHistoryFilter } from './useHistoryFilter';
 
 export function HistoryScreen({ navigation }) {
   const { t } = useTranslation();
-  const hasSessions = useSelector((state) => selectSessionLogs(state).length > 0);
+  const hasReps = useSelector((state) =>
+    selectSessionLogs(state).some((log) => log.reps.length > 0),
+  );
   const isCoachMode = useSelector(selectIsCoachMode);
   const { filter: selectedFilter, selection, changeSelection, clearSelection } = useHistoryFilter();
   const [selectedView, setSelectedView] = useState('sessions');
@@ -61,7 +63,7 @@ export function HistoryScreen({ navigation }) {
     />
   );
 
-  const emptyState = hasSessions ? (
+  const emptyState = hasReps ? (
     <EmptyState
       icon="filter-off-outline"
       title={t('history.noMatchTitle')}
@@ -84,7 +86,7 @@ export function HistoryScreen({ navigation }) {
       <AppBar
         title={t('history.title')}
         actions={
-          hasSessions && (
+          (hasReps || isSearching) && (
             <>
               <AppBarAction
                 icon={isSearching ? 'magnify-close' : 'magnify'}

@@ -115,7 +115,7 @@ export function LiveSessionScreen() {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: 0 },
+  footer: { paddingTop: 0, paddingHorizontal: 12 },
   buttons: { flexDirection: 'row', gap: 8 },
   saveButton: { flex: 1 },
 });

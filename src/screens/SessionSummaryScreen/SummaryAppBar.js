@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { getDurationMinutes } from '../../domain/sessions';
 import { deleteSession } from '../../redux/sessionThunks';
-import { getDeletionCounts } from '../shared/deletionText';
+import { formatDeletedItems } from '../shared/deletionText';
 import { useSpreadsheetExport } from '../shared/useSpreadsheetExport';
 
 export function SummaryAppBar({
@@ -96,7 +96,7 @@ export function SummaryAppBar({
       {isDeleteRequested && (
         <Dialog
           title={t('summary.deleteTitle')}
-          message={t('summary.deleteMessage', getDeletionCounts(reps, t))}
+          message={t('summary.deleteMessage', { items: formatDeletedItems(reps, t) })}
           confirmLabel={t('common.delete')}
           isDestructive
           onConfirm={confirmDelete}

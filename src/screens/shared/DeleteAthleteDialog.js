@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Dialog } from '../../components';
 import { getAthleteReps } from '../../domain/reps';
 import { selectAthleteSessionLogs } from '../../redux/sessionSelectors';
-import { getDeletionCounts } from './deletionText';
+import { formatDeletedItems } from './deletionText';
 
 export function DeleteAthleteDialog({ athlete, onConfirm, onCancel }) {
   const { t } = useTranslation();
@@ -13,7 +13,9 @@ export function DeleteAthleteDialog({ athlete, onConfirm, onCancel }) {
   return (
     <Dialog
       title={t('athletes.deleteTitle', { name: athlete.name })}
-      message={t('athletes.deleteMessage', getDeletionCounts(getAthleteReps(logs, athlete.id), t))}
+      message={t('athletes.deleteMessage', {
+        items: formatDeletedItems(getAthleteReps(logs, athlete.id), t),
+      })}
       confirmLabel={t('common.delete')}
       isDestructive
       onConfirm={onConfirm}
