@@ -31,6 +31,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };
