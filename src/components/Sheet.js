@@ -61,7 +61,7 @@ function SheetOverlay({ isVisible, title, onDismiss, children }) {
       collapsable={false}
       onAccessibilityEscape={onDismiss}
       aria-hidden={!isVisible}
-      style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
+      style={[StyleSheet.absoluteFill, styles.overlay, !isVisible && styles.closing]}
     >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
@@ -129,6 +129,8 @@ export function SheetFooter({ children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Clips the sheet while it slides, so that it does not extend the screen.
+  overlay: { overflow: 'hidden' },
   closing: { pointerEvents: 'none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS },
   header: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingTop: 10, paddingBottom: 8 },
