@@ -32,6 +32,9 @@ function createAppDriver(page, { locale, projectName }) {
             : controls.loadRecords(records ?? {}),
         );
       }, options);
+      // Drawings and their gestures are set up again once their first layout is known.
+      await page.getByRole('heading').first().waitFor();
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
     },
 
     setDevSettings: (values) =>
