@@ -1,5 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { isPremiumActive } from '../domain/entitlement';
+import { getRepLimit } from '../domain/repLimit';
+
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: { premium: false, expiresAt: null, checkedAt: null },
@@ -15,3 +18,9 @@ export const entitlementSlice = createSlice({
 export const { entitlementChecked } = entitlementSlice.actions;
 
 export const selectEntitlement = (state) => state.entitlement;
+
+// Returns null when there is no limit.
+export function selectRepLimit(state, { extensionsUsed, nowMs }) {
+  const isPremium = isPremiumActive(selectEntitlement(state), nowMs);
+  return getRepLimit({ isPremium, extensionsUsed });
+}

@@ -1,13 +1,12 @@
 import { createTimestamp } from '../domain/dates';
 import { createRepFromDraft, hasOutcome } from '../domain/draftRep';
-import { isPremiumActive } from '../domain/entitlement';
-import { getRepLimit, isRepLimitReached } from '../domain/repLimit';
+import { isRepLimitReached } from '../domain/repLimit';
 import { getNextSeq, getRepKey, hasRequiredValues } from '../domain/reps';
 import { selectAthlete } from './athleteSelectors';
 import { commitAction } from './commitThunks';
 import { draftChanged, selectDraftClip, selectDraftRep } from './draftSlice';
 import { assignDraft, startNextDraft } from './draftThunks';
-import { selectEntitlement } from './entitlementSlice';
+import { selectRepLimit } from './entitlementSlice';
 import { repAdded, repRemoved } from './repPagesSlice';
 import { selectIsDraftInSession } from './repSelectors';
 import { deleteRep } from './repThunks';
@@ -50,8 +49,7 @@ export const saveDraftRep =
 
     const { session, reps } = selectActiveSessionLog(state);
     const nowMs = clock.getNowMs();
-    const isPremium = isPremiumActive(selectEntitlement(state), nowMs);
-    const repLimit = getRepLimit({ isPremium, extensionsUsed: session.extensionsUsed });
+    const repLimit = selectRepLimit(state, { extensionsUsed: session.extensionsUsed, nowMs });
     if (isRepLimitReached(reps.length, repLimit)) return 'limitReached';
 
     const rep = createRepFromDraft(draftRep, {

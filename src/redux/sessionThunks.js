@@ -1,11 +1,9 @@
 import { createTimestamp } from '../domain/dates';
-import { isPremiumActive } from '../domain/entitlement';
-import { getRepLimit } from '../domain/repLimit';
 import { getLastActivityTime } from '../domain/sessions';
 import { commitAction } from './commitThunks';
 import { selectDraftRep } from './draftSlice';
 import { reconcileDraft } from './draftThunks';
-import { selectEntitlement } from './entitlementSlice';
+import { selectRepLimit } from './entitlementSlice';
 import { commitAndDeleteFiles } from './fileDeletionThunks';
 import { purgeDeletedRecords } from './purgeThunks';
 import { selectActiveSessionLog, selectActiveSessionLogs } from './sessionSelectors';
@@ -26,7 +24,6 @@ export const startSession =
     if (activeLog) return activeLog.session.id;
 
     const nowMs = clock.getNowMs();
-    const isPremium = isPremiumActive(selectEntitlement(getState()), nowMs);
     const session = {
       id: createId(),
       type,
@@ -35,7 +32,7 @@ export const startSession =
       status: 'active',
       startedAt: createTimestamp(nowMs),
       endedAt: null,
-      repLimit: getRepLimit({ isPremium, extensionsUsed: 0 }),
+      repLimit: selectRepLimit(getState(), { extensionsUsed: 0, nowMs }),
       extensionsUsed: 0,
       notes: '',
       chartedSetId,
