@@ -8,6 +8,7 @@ import { AppBar, AppBarAction, Chip, ChipRow, joinTexts } from '../../components
 import { getNextSeq } from '../../domain/reps';
 import { switchAthlete } from '../../redux/liveSessionThunks';
 import { selectSessionAthletes } from '../../redux/sessionSelectors';
+import { AthleteRadioChip } from '../shared/AthleteRadioChip';
 import { SessionAthletesSheet } from './SessionAthletesSheet';
 import { useRepLimit } from './useRepLimit';
 
@@ -45,12 +46,9 @@ export function LiveSessionAppBar({ session, reps, athleteId, isStopwatchRunning
       <View style={styles.switcher}>
         <ChipRow selectedIndex={athletes.findIndex(({ id }) => id === athleteId)}>
           {athletes.map((athlete) => (
-            <Chip
+            <AthleteRadioChip
               key={athlete.id}
-              variant="appBar"
-              role="radio"
               athlete={athlete}
-              label={athlete.name}
               isSelected={athlete.id === athleteId}
               onPress={() => dispatch(switchAthlete(athlete.id, { isStopwatchRunning }))}
             />

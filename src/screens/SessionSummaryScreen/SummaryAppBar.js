@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { getDurationMinutes } from '../../domain/sessions';
 import { deleteSession } from '../../redux/sessionThunks';
+import { AthleteRadioChip } from '../shared/AthleteRadioChip';
 import { formatDeletedItems } from '../shared/deletionText';
 import { useSpreadsheetExport } from '../shared/useSpreadsheetExport';
 
@@ -81,12 +82,9 @@ export function SummaryAppBar({
             onPress={() => onAthleteChange(null)}
           />
           {athletes.map((athlete) => (
-            <Chip
+            <AthleteRadioChip
               key={athlete.id}
-              variant="appBar"
-              role="radio"
               athlete={athlete}
-              label={athlete.name}
               isSelected={athlete.id === athleteId}
               onPress={() => onAthleteChange(athlete.id)}
             />
